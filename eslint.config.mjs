@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import importPlugin from 'eslint-plugin-import';
 import typescript from 'typescript-eslint';
 
