@@ -1,0 +1,1 @@
+export { OwnerHomeScreen as default } from '@/screens/home/home-screen';

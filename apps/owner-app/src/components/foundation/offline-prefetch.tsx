@@ -1,0 +1,3 @@
+export function OfflinePrefetch(): null {
+  return null;
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+import { themedStyles } from '@/design/theme';
+import { space } from '@/design/tokens';
+
+interface Props<Value extends string> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedTabs<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.rail}
+      contentContainerStyle={styles.grow}
+    >
+      <View role="tablist" aria-label={label} style={[styles.grow, styles.tabs]}>
+        {options.map((option) => (
+          <Touchable
+            key={option.value}
+            role="tab"
+            label={option.label}
+            aria-selected={option.value === value}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, option.value === value && styles.chosen]}
+          >
+            <Text variant="label" color={option.value === value ? 'primary' : 'muted'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  rail: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.hairline },
+  grow: { flexGrow: 1 },
+  tabs: { flexDirection: 'row' },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: colors.primary },
+}));

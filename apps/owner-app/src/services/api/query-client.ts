@@ -1,0 +1,21 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { RequestFailure } from './failure';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 20_000,
+      // What was restored from the device must stay until its screen is opened.
+      gcTime: Infinity,
+      retry: (failures, error) => failures < 1 && error instanceof RequestFailure && error.isUnanswered,
+    },
+    // A write made offline fails at once instead of being sent later, unseen.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Marks everything under these query keys as stale, and reloads what is on screen. */
+export async function refreshQueries(...keys: (readonly unknown[])[]): Promise<void> {
+  await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}

@@ -1,0 +1,76 @@
+import type { NewVisit, Visit, VisitMove, VisitQuote } from '@pet-clinic/contracts/visits';
+import {
+  type QueryKey,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { api } from './api/client';
+import { itemsOf, type PagedOptions, pagedQuery, type Pages } from './api/paged-query';
+import { queryClient } from './api/query-client';
+import { isAccountQuery, SAVED_FOR_ACCOUNT } from './api/saved-queries';
+
+export type VisitPeriod = 'upcoming' | 'past';
+
+export const VISITS_KEY = ['visits'] as const;
+const LISTS_KEY = [...VISITS_KEY, 'list'] as const;
+const visitKey = (id: string): QueryKey => [...VISITS_KEY, 'one', id];
+
+/** For `useInfiniteQuery` and `prefetchInfiniteQuery`. A pet's visits are filtered by `petId`. */
+export const visitListQuery = (when: VisitPeriod | undefined, petId?: string): PagedOptions<Visit> =>
+  pagedQuery({
+    queryKey: [...LISTS_KEY, { when, petId }],
+    path: '/appointments',
+    params: { when, petId },
+    meta: SAVED_FOR_ACCOUNT,
+  });
+
+function listedVisit(id: string): Visit | undefined {
+  return queryClient
+    .getQueriesData<Pages<Visit>>({ queryKey: LISTS_KEY })
+    .flatMap(([, pages]) => itemsOf(pages))
+    .find((visit) => visit.id === id);
+}
+
+/** Draws at once from any list that holds the visit, also offline. */
+export function useVisit(id: string): UseQueryResult<Visit> {
+  return useQuery({
+    queryKey: visitKey(id),
+    queryFn: () => api.get<Visit>(`/appointments/${encodeURIComponent(id)}`),
+    initialData: () => listedVisit(id),
+    staleTime: 0,
+    meta: SAVED_FOR_ACCOUNT,
+  });
+}
+
+export const visitQuoteQuery = (serviceItemId: string): UseQueryOptions<VisitQuote> => ({
+  queryKey: ['visit-quote', serviceItemId],
+  queryFn: () => api.post<VisitQuote>('/appointments/quote', { serviceItemId }),
+  staleTime: 0,
+});
+
+function useVisitChange<Input>(
+  change: (input: Input) => Promise<Visit>,
+): UseMutationResult<Visit, Error, Input> {
+  return useMutation({
+    mutationFn: change,
+    onSuccess: (visit) => queryClient.setQueryData(visitKey(visit.id), visit),
+    // Seats, reminders and invoices all follow a visit, and a refusal means that our copy was stale.
+    onSettled: () => void queryClient.invalidateQueries({ predicate: isAccountQuery }),
+  });
+}
+
+export const useBookVisit = (): UseMutationResult<Visit, Error, NewVisit> =>
+  useVisitChange((visit) => api.post('/appointments', visit));
+
+export const useCancelVisit = (id: string): UseMutationResult<Visit, Error, void> =>
+  useVisitChange(() => api.post(`/appointments/${id}/cancel`));
+
+export const useMoveVisit = (id: string): UseMutationResult<Visit, Error, VisitMove> =>
+  useVisitChange((move) => api.post(`/appointments/${id}/reschedule`, move));
+
+export const useSwitchToPayAtClinic = (id: string): UseMutationResult<Visit, Error, void> =>
+  useVisitChange(() => api.post(`/appointments/${id}/pay-at-clinic`));
