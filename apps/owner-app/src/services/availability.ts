@@ -12,6 +12,7 @@ import { MINUTE_MS } from '@pet-clinic/contracts/india-time';
 import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { api } from './api/client';
+import { queryClient } from './api/query-client';
 
 export const AVAILABILITY_KEY = ['availability'] as const;
 
@@ -40,3 +41,9 @@ export const alternativesQuery = (params: AlternativesQuery): UseQueryOptions<Al
   queryKey: [...AVAILABILITY_KEY, 'alternatives', params],
   queryFn: () => api.get<Alternatives>('/availability/alternatives', params),
 });
+
+/** A clinic's first free start, if the clinic list has loaded it. */
+export function knownEarliestStart({ clinicId, serviceItemId }: DaysQuery): string | undefined {
+  const starts = queryClient.getQueryData<ClinicStart[]>(earliestStartsQuery(serviceItemId).queryKey);
+  return starts?.find((earliest) => earliest.clinicId === clinicId)?.start;
+}

@@ -10,7 +10,7 @@ import {
 
 import { api } from './api/client';
 import { queryClient } from './api/query-client';
-import { isAccountQuery, SAVED_FOR_ACCOUNT } from './api/saved-queries';
+import { refreshAccountData, SAVED_FOR_ACCOUNT } from './api/saved-queries';
 
 export const petsQuery = queryOptions({
   queryKey: ['pets'],
@@ -28,7 +28,7 @@ export function usePet(id: string | undefined): UseQueryResult<Pet | null> {
 
 function changePets(change: (pets: Pet[]) => Pet[]): void {
   queryClient.setQueryData(petsQuery.queryKey, (pets = []) => change(pets));
-  void queryClient.invalidateQueries({ predicate: isAccountQuery });
+  void refreshAccountData();
 }
 
 /** Adds a pet, or changes the one with this id. */

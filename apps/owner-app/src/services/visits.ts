@@ -1,6 +1,8 @@
 import type { NewVisit, Visit, VisitMove, VisitQuote } from '@pet-clinic/contracts/visits';
 import {
   type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -11,7 +13,7 @@ import {
 import { api } from './api/client';
 import { itemsOf, type PagedOptions, pagedQuery, type Pages } from './api/paged-query';
 import { queryClient } from './api/query-client';
-import { isAccountQuery, SAVED_FOR_ACCOUNT } from './api/saved-queries';
+import { refreshAccountData, SAVED_FOR_ACCOUNT } from './api/saved-queries';
 
 export type VisitPeriod = 'upcoming' | 'past';
 
@@ -27,6 +29,31 @@ export const visitListQuery = (when: VisitPeriod | undefined, petId?: string): P
     params: { when, petId },
     meta: SAVED_FOR_ACCOUNT,
   });
+
+const loadedVisits = (when: VisitPeriod): Visit[] =>
+  itemsOf(queryClient.getQueryData<Pages<Visit>>(visitListQuery(when).queryKey));
+
+/** Latest first. Until its own list arrives, and offline, the account's two lists stand in. */
+export function useVisitsOfPet(petId: string): UseInfiniteQueryResult<Pages<Visit>> {
+  return useInfiniteQuery({
+    ...visitListQuery(undefined, petId),
+    placeholderData: () => {
+      const items = [...loadedVisits('upcoming').reverse(), ...loadedVisits('past')].filter(
+        (visit) => visit.petId === petId,
+      );
+      return { pages: [{ items, nextCursor: null }], pageParams: [undefined] };
+    },
+  });
+}
+
+/** Where the owner last booked a visit that was not cancelled. */
+export function useLastUsedClinicId(): string | undefined {
+  const upcoming = useInfiniteQuery(visitListQuery('upcoming'));
+  const past = useInfiniteQuery(visitListQuery('past'));
+  return [...itemsOf(upcoming.data), ...itemsOf(past.data)]
+    .filter((visit) => visit.status !== 'cancelled')
+    .sort((a, b) => b.createdAt.localeCompare(a.createdAt))[0]?.clinicId;
+}
 
 function listedVisit(id: string): Visit | undefined {
   return queryClient
@@ -59,7 +86,7 @@ function useVisitChange<Input>(
     mutationFn: change,
     onSuccess: (visit) => queryClient.setQueryData(visitKey(visit.id), visit),
     // Seats, reminders and invoices all follow a visit, and a refusal means that our copy was stale.
-    onSettled: () => void queryClient.invalidateQueries({ predicate: isAccountQuery }),
+    onSettled: () => void refreshAccountData(),
   });
 }
 

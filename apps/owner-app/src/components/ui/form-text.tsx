@@ -5,20 +5,27 @@ import { FieldFrame } from './field-frame';
 import type { FormBinding } from './form-binding';
 import { TextBox, type TextBoxProps } from './text-box';
 
+interface Props<Values extends FieldValues, Output> extends FormBinding<Values, Output>, TextBoxProps {
+  /** The server's objection to this field, shown like the form's own. */
+  problem?: string;
+}
+
 export function FormText<Values extends FieldValues, Output>({
   control,
   name,
   label,
   hint,
+  problem,
   onChangeText,
   ...rest
-}: FormBinding<Values, Output> & TextBoxProps): ReactElement {
+}: Props<Values, Output>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const error = fieldState.error?.message ?? problem;
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame label={label} hint={hint} error={error}>
       <TextBox
         ref={ref}
         label={label}
@@ -28,7 +35,7 @@ export function FormText<Values extends FieldValues, Output>({
           onChangeText?.(text);
         }}
         onBlur={onBlur}
-        invalid={fieldState.invalid}
+        invalid={error !== undefined}
         {...rest}
       />
     </FieldFrame>

@@ -1,1 +1,51 @@
-export const pets = {} as const;
+export const pets = {
+  add: 'Add pet',
+  first: {
+    title: 'Add your first pet',
+    message: 'A name is all it takes. Then book visits and keep their records here.',
+  },
+  missing: { title: 'Pet not found', message: 'This pet is no longer on your account.' },
+  editTitle: 'Edit {{name}}',
+  profile: 'Pet profile',
+  openProfile: "{{name}}'s profile",
+  book: 'Book',
+  bookFor: 'Book a visit for {{name}}',
+  form: {
+    name: 'Name',
+    species: 'Species',
+    breed: 'Breed',
+    sex: 'Sex',
+    dob: 'Date of birth',
+    dobHint: 'A best guess is fine.',
+    dobInFuture: 'A date of birth cannot be in the future.',
+    weight: 'Weight in kg',
+    neutered: 'Neutered or spayed',
+    more: 'More details (optional)',
+    save: 'Save pet',
+  },
+  sex: { m: 'Male', f: 'Female', unknown: 'Not sure' },
+  neutered: 'Neutered',
+  weight: '{{kg, number}} kg',
+  age: {
+    years_one: '{{count}} year',
+    years_other: '{{count}} years',
+    months_one: '{{count}} month',
+    months_other: '{{count}} months',
+    weeks_one: '{{count}} week',
+    weeks_other: '{{count}} weeks',
+  },
+  tabs: {
+    label: 'About this pet',
+    records: 'Records',
+    vaccinations: 'Vaccinations',
+    reminders: 'Reminders',
+    appointments: 'Appointments',
+  },
+  remove: {
+    action: 'Delete pet',
+    title: 'Delete {{name}}?',
+    message:
+      "{{name}}'s upcoming visits will be cancelled, and refunded if you paid online. Records and reminders will be hidden. Your invoices stay.",
+    keep: 'Keep {{name}}',
+  },
+} as const;

@@ -1,1 +1,35 @@
-export const signIn = {} as const;
+export const signIn = {
+  title: 'Care for your pet, booked in a minute',
+  pitch: 'Vets, grooming, health records and supplies in one place.',
+  phone: 'Mobile number',
+  phoneHint: "We'll text you a 6-digit code.",
+  countryCode: '+91',
+  sendCode: 'Send code',
+  codeTitle: 'Enter your code',
+  codeSent: 'Sent to {{phone}}',
+  code: '6-digit code',
+  verify: 'Verify',
+  resend: 'Send a new code',
+  resendIn: 'Send a new code in {{time}}',
+  wait: {
+    phone_locked: 'Too many wrong codes. Try again in {{time}}.',
+    resend_too_soon: 'A code was just sent. Try again in {{time}}.',
+    other: 'Too many tries. Try again in {{time}}.',
+  },
+  demo: {
+    title: 'This is a demo',
+    sample: 'Use any mobile number, or the sample account {{phone}}.',
+    useSample: 'Use the sample account',
+    code: 'Demo code: {{code}}',
+    noSms: 'The demo sends no SMS.',
+    useCode: 'Use this code',
+  },
+  welcome: {
+    title: 'Welcome',
+    subtitle: 'Tell us who you are and where you live.',
+    name: 'Your name',
+    city: 'City',
+    cityHint: 'Clinics in your city come first. You can book at any of them.',
+    otherNumber: 'Use another number',
+  },
+} as const;

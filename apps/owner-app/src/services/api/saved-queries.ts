@@ -20,6 +20,10 @@ const scopeOf = (query: Query): unknown => query.meta?.saved ?? restoredScopes.g
 
 export const isAccountQuery = (query: Query): boolean => scopeOf(query) !== SAVED_FOR_ALL.saved;
 
+/** Reloads what is on screen of the account's data, and marks the rest as stale. */
+export const refreshAccountData = (): Promise<void> =>
+  queryClient.invalidateQueries({ predicate: isAccountQuery });
+
 async function keysOn(shelf: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(shelf));
 }

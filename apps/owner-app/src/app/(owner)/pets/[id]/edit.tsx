@@ -1,0 +1,1 @@
+export { EditPetScreen as default } from '@/screens/pets/edit-pet-screen';

@@ -1,0 +1,1 @@
+export { NewPetScreen as default } from '@/screens/pets/new-pet-screen';

@@ -1,0 +1,25 @@
+import type { NewVisit } from '@pet-clinic/contracts/visits';
+import { router } from 'expo-router';
+
+import { clearBookingDraft } from './booking-draft';
+import { startPayment } from '@/services/payments';
+import { useBookVisit } from '@/services/visits';
+
+type Placing = ReturnType<typeof useBookVisit> & { place: (visit: NewVisit) => void };
+
+/** Books, starts the payment if one is due, and puts the outcome in place of the booking steps. */
+export function usePlaceBooking(): Placing {
+  const booking = useBookVisit();
+  return {
+    ...booking,
+    place: (wanted) =>
+      booking.mutate(wanted, {
+        onSuccess: ({ id, status }) => {
+          if (status === 'pending_payment') startPayment({ purpose: 'appointment', refId: id });
+          router.dismissAll();
+          router.push(`/appointments/${id}/confirmation`);
+          clearBookingDraft();
+        },
+      }),
+  };
+}

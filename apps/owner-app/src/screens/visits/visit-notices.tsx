@@ -1,0 +1,40 @@
+import { rupeeText } from '@pet-clinic/contracts/money';
+import type { Visit } from '@pet-clinic/contracts/visits';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HoldCountdown } from '@/components/payments/hold-countdown';
+import { Notice } from '@/components/ui/notice';
+import { isExpiredHold } from '@/components/visits/visit-facts';
+
+/** What has happened to a visit, or to its money, that the owner should see first. */
+export function VisitNotices({ visit }: { visit: Visit }): ReactElement {
+  const { t } = useTranslation();
+  const { status, holdUntil, cancelledBy, cancelReason, paymentState } = visit;
+  return (
+    <>
+      {status === 'pending_payment' && holdUntil ? <HoldCountdown until={holdUntil} /> : null}
+      {isExpiredHold(visit) && (
+        <Notice tint="neutral" icon="timer" message={t('visits.cancelledBecause.hold_expired')} />
+      )}
+      {cancelledBy === 'clinic' && (
+        <Notice
+          tint="warning"
+          title={t('visits.cancelledBecause.clinic')}
+          message={cancelReason ?? undefined}
+        />
+      )}
+      {cancelledBy !== 'clinic' && cancelReason === 'pet_deleted' && (
+        <Notice tint="neutral" message={t('visits.cancelledBecause.pet_deleted')} />
+      )}
+      {(paymentState === 'refunded' || paymentState === 'refund_pending') && (
+        <Notice
+          tint={paymentState === 'refunded' ? 'success' : 'primary'}
+          icon="refund"
+          title={t(`visits.money.${paymentState}`)}
+          message={t(`visits.money.${paymentState}Message`, { amount: rupeeText(visit.amountPaise) })}
+        />
+      )}
+    </>
+  );
+}
