@@ -13,13 +13,6 @@ notifyManager.setNotifyFunction((notify) => void act(notify));
 
 afterEach(() => {
   cleanup();
-  for (const cached of [
-    ...queryClient.getQueryCache().getAll(),
-    ...queryClient.getMutationCache().getAll(),
-  ]) {
-    // A garbage-collection timer would keep Jest from exiting.
-    cached.destroy();
-  }
   queryClient.clear();
   onlineManager.setOnline(true);
 });

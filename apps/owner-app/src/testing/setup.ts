@@ -1,5 +1,15 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory runs before any import */
 import 'react-native-gesture-handler/jestSetup';
+import { timeoutManager } from '@tanstack/react-query';
+
+// The cache's garbage-collection timers run for minutes, and would keep Jest from exiting.
+const unreferenced = (timer: any) => timer.unref?.() ?? timer;
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => unreferenced(setTimeout(callback, delay)),
+  setInterval: (callback, delay) => unreferenced(setInterval(callback, delay)),
+  clearTimeout: (timer: any) => clearTimeout(timer),
+  clearInterval: (timer: any) => clearInterval(timer),
+});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -65,6 +75,7 @@ jest.mock('expo-router', () => {
     navigate: jest.fn(),
     back: jest.fn(),
     dismissTo: jest.fn(),
+    dismissAll: jest.fn(),
     setParams: jest.fn(),
     canGoBack: () => true,
   };
