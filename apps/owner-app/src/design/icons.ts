@@ -45,7 +45,7 @@ export const glyphs = {
   zoomOut: ['minus.magnifyingglass', 'zoom_out'],
 
   paw: ['pawprint', 'pets'],
-  dog: ['pawprint', 'sound_detection_dog_barking'],
+  dog: ['pawprint', 'pets'],
   cat: ['pawprint', 'pets'],
   weight: ['scalemass', 'monitor_weight'],
   birthday: ['gift', 'cake'],

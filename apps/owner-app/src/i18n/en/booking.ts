@@ -57,7 +57,7 @@ export const booking = {
   filled: {
     title: 'Slot just filled',
     goneTitle: 'That time is no longer available',
-    message: 'Your other choices are kept. Tap a time to take it instead.',
+    message: 'Your other choices are kept. Tap a time to book it instead.',
     sameClinic: 'Nearest times at {{clinic}}',
     sameTime: '{{time}} at a clinic nearby',
     none: 'Nothing is free close to that time.',

@@ -1,6 +1,6 @@
 export const signIn = {
   title: 'Care for your pet, booked in a minute',
-  pitch: 'Vets, grooming, health records and supplies in one place.',
+  pitch: 'Vets, grooming, health records and supplies.',
   phone: 'Mobile number',
   phoneHint: "We'll text you a 6-digit code.",
   countryCode: '+91',

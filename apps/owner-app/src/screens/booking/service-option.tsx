@@ -31,13 +31,13 @@ export function ServiceOption({ service, suitable, chosen, onPress }: Props): Re
       label={[service.name, price, length, limit].filter(Boolean).join(', ')}
       disabled={!suitable}
       onPress={onPress}
-      style={[styles.card, chosen && styles.chosen]}
+      style={[styles.card, suitable ? chosen && styles.chosen : styles.unsuitable]}
     >
       <View style={styles.row}>
-        <Text variant="strong" style={styles.fill}>
+        <Text variant="strong" color={suitable ? 'ink' : 'muted'} style={styles.fill}>
           {service.name}
         </Text>
-        <Text variant="strong" color="primary">
+        <Text variant="strong" color={suitable ? 'primary' : 'muted'}>
           {price}
         </Text>
       </View>
@@ -48,7 +48,7 @@ export function ServiceOption({ service, suitable, chosen, onPress }: Props): Re
       ) : null}
       <View style={[styles.row, styles.foot]}>
         <Badge icon="clock" label={length} />
-        {limit ? <Badge icon="paw" label={limit} /> : null}
+        {limit ? <Badge icon="paw" label={limit} tint={suitable ? 'neutral' : 'warning'} /> : null}
         <View style={styles.fill} />
         {suitable && (
           <Icon name={chosen ? 'checkCircle' : 'chevronRight'} color={chosen ? 'primary' : 'muted'} />
@@ -61,6 +61,8 @@ export function ServiceOption({ service, suitable, chosen, onPress }: Props): Re
 const useStyles = themedStyles((colors) => ({
   card: { gap: space.xs },
   chosen: { borderColor: colors.primary },
+  // Flat instead of dimmed, so that the reason stays readable.
+  unsuitable: { opacity: 1, backgroundColor: colors.page, boxShadow: 'none' },
   row: { flexDirection: 'row', gap: space.sm },
   foot: { flexWrap: 'wrap', alignItems: 'center', marginTop: space.xs },
   fill: { flex: 1 },

@@ -36,9 +36,9 @@ export function OwnerHomeScreen(): ReactElement {
   const firstName = owner?.name?.split(' ')[0];
   const pets = petList.data ?? [];
   const pet = pets.length === 1 ? pets[0] : pets.find(({ id }) => id === chosenId);
-  // A list saved on the device can hold visits that have ended since.
+  // A list saved on the device can hold visits that have ended, and holds that have run out.
   const next = itemsOf(upcoming.data).find(
-    (visit) => epochMs(visit.end) > now && (!pet || visit.petId === pet.id),
+    (visit) => epochMs(visit.holdUntil ?? visit.end) > now && (!pet || visit.petId === pet.id),
   );
 
   return (

@@ -14,6 +14,7 @@ import { Card } from '@/components/ui/card';
 import { FailureNotice } from '@/components/ui/failure-notice';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useNow } from '@/hooks/use-now';
 import { momentText } from '@/i18n/time-text';
 import { useClinics, useServiceItems } from '@/services/clinics';
@@ -29,6 +30,8 @@ export function RescheduleForm({ visit }: { visit: Visit }): ReactElement {
   const [isChoosingClinic, setChoosingClinic] = useState(false);
   const service = useServiceItems().data?.find(({ id }) => id === visit.serviceItemId);
   const clinicName = useClinics().data?.find(({ id }) => id === clinicId)?.name ?? visit.clinicName;
+
+  useAndroidBack(isChoosingClinic ? () => setChoosingClinic(false) : undefined);
 
   const diary = { clinicId, serviceItemId: visit.serviceItemId, movingId: visit.id };
   const isMoved =
