@@ -20,7 +20,7 @@ test('a failed payment keeps its hold across a restart, a lost answer is checked
   await page.getByRole('radio', { name: 'Pay online' }).click();
   await button(page, /^Pay ₹/).click();
   await expect(shown(page, 'Payment failed')).toBeVisible();
-  await expect(page.getByRole('timer')).toHaveText(/Held for you for (10:0\d|9:\d\d)/);
+  await expect(page.getByRole('timer')).toHaveText(/(10:0\d|9:\d\d) left to pay/);
   await checkScreen(page, 'payment-failed');
 
   await page.goto('/');

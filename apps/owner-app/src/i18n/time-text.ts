@@ -49,6 +49,6 @@ export function momentText(moment: Moment, now?: Moment): string {
 
 /** "9:05": the minutes and seconds left until a moment. */
 export function countdownText(until: Moment, now: Moment): string {
-  const seconds = Math.max(0, Math.ceil((epochMs(until) - epochMs(now)) / 1000));
+  const seconds = Math.max(0, Math.floor((epochMs(until) - epochMs(now)) / 1000));
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }

@@ -56,12 +56,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = themedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  tabs: {
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+  },
   tab: { flexGrow: 1, alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
   marker: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 56,
+    width: 48,
     height: 32,
     borderRadius: corner.pill,
   },

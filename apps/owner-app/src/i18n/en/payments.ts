@@ -2,7 +2,7 @@ export const payments = {
   pay: 'Pay {{amount}}',
   retry: 'Retry payment of {{amount}}',
   paying: 'Taking your payment',
-  held: 'Held for you for {{time}}',
+  held: 'Held for you: {{time}} left to pay',
   holdOver: 'The hold has run out. You can still pay if it is available.',
   checking: {
     title: 'Checking payment',

@@ -25,6 +25,8 @@ import { useSavePet } from '@/services/pets';
 
 const petFormSchema = newPetSchema.refine(({ dob }) => !dob || dob <= indiaDate(serverNow()), {
   path: ['dob'],
+  // Checked even while other fields are wrong, so that all errors show at once.
+  when: () => true,
   error: () => translator.t('pets.form.dobInFuture'),
 });
 
