@@ -70,7 +70,7 @@ export function pageOf<Item extends z.ZodType>(
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 
-export const noContentSchema = z.null().describe('No content');
+export const noContentSchema = z.custom<void>().describe('No content');
 
 export const problemSchema = z.looseObject({
   code: z.string(),

@@ -1,0 +1,15 @@
+import type { Subject } from '../common/subject';
+import { clinicRoutes } from './routes';
+
+export type { ChangeReader } from './changes';
+export { authenticateKey, issueKey } from './keys';
+export {
+  networkKeyOnly,
+  type Reach,
+  requireClinic,
+  requireOwnerInReach,
+  requirePetInReach,
+  requireReachOver,
+} from './reach';
+
+export const clinicSystem: Subject = { name: 'Keys and changes', clinicRoutes };

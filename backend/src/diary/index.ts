@@ -1,0 +1,7 @@
+import type { Subject } from '../common/subject';
+import { clinicRoutes, publicRoutes } from './routes';
+
+export { bookingsOffSale, lockDiary } from './conflicts';
+export { pushSlots } from './push-slots';
+
+export const diary: Subject = { name: 'Slots', publicRoutes, clinicRoutes };

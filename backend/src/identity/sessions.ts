@@ -1,0 +1,53 @@
+import { DAY_MS, epochMs, MINUTE_MS } from '@pet-clinic/contracts/india-time';
+import type { FastifyRequest } from 'fastify';
+
+import type { Backend, Snapshot } from '../common/backend';
+import { bearerDigest } from '../common/bearer';
+import { digestOf, newSecret } from '../common/ids';
+import { Refusal } from '../common/refusal';
+import type { Job } from '../common/subject';
+
+const IDLE_LIFETIME_MS = 90 * DAY_MS;
+// Writing the time of last use on every request would make each read a write.
+const TOUCH_INTERVAL_MS = MINUTE_MS;
+
+export async function openSession({ db, now }: Snapshot, userId: string): Promise<string> {
+  const token = newSecret();
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: digestOf(token), userId, lastUsedAt: now })
+    .execute();
+  return token;
+}
+
+export async function closeSession({ db }: Backend, request: FastifyRequest): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenHash', '=', bearerDigest(request)).execute();
+}
+
+export async function authenticateOwner({ db, clock }: Backend, request: FastifyRequest): Promise<void> {
+  const tokenHash = bearerDigest(request);
+  const now = clock.now();
+  const session = await db
+    .selectFrom('sessions')
+    .select(['userId', 'lastUsedAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  const idleMs = now.getTime() - epochMs(session?.lastUsedAt ?? 0);
+  if (!session || idleMs > IDLE_LIFETIME_MS)
+    throw new Refusal(401, 'unauthorized', 'Sign in again to continue.');
+
+  if (idleMs > TOUCH_INTERVAL_MS) {
+    await db.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute();
+  }
+  request.userId = session.userId;
+}
+
+export const forgetIdleSessions: Job = {
+  name: 'forget idle sessions',
+  everyMs: DAY_MS,
+  run: ({ db, clock }) =>
+    db
+      .deleteFrom('sessions')
+      .where('lastUsedAt', '<', new Date(clock.now().getTime() - IDLE_LIFETIME_MS).toISOString())
+      .execute(),
+};

@@ -1,0 +1,8 @@
+import type { Subject } from '../common/subject';
+import { repairPayments } from './repair-payments';
+import { ownerRoutes } from './routes';
+
+export { notPayable, type Payable, requireGateway } from './payable';
+export { refundItem } from './refund';
+
+export const payments: Subject = { name: 'Payments', ownerRoutes, jobs: [repairPayments] };

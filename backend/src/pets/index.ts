@@ -1,0 +1,12 @@
+import type { Subject } from '../common/subject';
+import { deletePetsOfAccount } from './delete-pet';
+import { ownerRoutes } from './routes';
+
+export { requirePet } from './read-pets';
+export { addPet } from './save-pet';
+
+export const pets: Subject = {
+  name: 'Pets',
+  ownerRoutes,
+  reactions: { accountDeleted: deletePetsOfAccount },
+};
