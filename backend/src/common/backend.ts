@@ -16,7 +16,6 @@ export interface Backend {
   clock: Clock;
   log: FastifyBaseLogger;
   mode: Mode;
-  dataDir: string;
   providers: Providers;
   subjects: readonly Subject[];
 }

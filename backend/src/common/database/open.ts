@@ -31,11 +31,11 @@ async function claimMode(db: Database, mode: Mode): Promise<void> {
   }
 }
 
-export async function openDatabase(settings: StorageSettings, mode: Mode): Promise<Database> {
+export async function openDatabase(settings: StorageSettings, mode?: Mode): Promise<Database> {
   const db = await connect(settings);
   try {
     await migrate(db);
-    await claimMode(db, mode);
+    if (mode) await claimMode(db, mode);
     return db;
   } catch (error) {
     await db.destroy();

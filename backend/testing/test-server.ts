@@ -1,0 +1,40 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+
+import { type RunningServer, startDemo } from '../src/application/start-demo';
+import { createDatabaseAt } from './postgres';
+import { World } from './world';
+
+export const TEST_NOW = '2027-03-01T08:00:00+05:30';
+
+/** One server and one fresh database for a test file. */
+export function useTestServer({ sampleData = false } = {}) {
+  let running: RunningServer;
+  let world: World;
+  let dataDir: string;
+
+  beforeAll(async () => {
+    const clusterUrl = inject('clusterUrl');
+    const databaseUrl = clusterUrl && (await createDatabaseAt(clusterUrl));
+    dataDir = await mkdtemp(join(tmpdir(), 'pet-clinic-test-'));
+    running = await startDemo({ port: 0, host: '127.0.0.1', dataDir, databaseUrl, sampleData });
+    world = new World(running.url);
+  });
+  beforeEach(() => world.setNow(TEST_NOW));
+  afterAll(async () => {
+    await running.stop();
+    await rm(dataDir, { recursive: true });
+  });
+
+  return {
+    get world() {
+      return world;
+    },
+    get db() {
+      return running.backend.db;
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+
+import { build } from 'esbuild';
+
+import { inRepository, isUpToDate } from './freshness';
+
+export const COMMAND_FILE = inRepository('backend/dist/cli.js');
+
+export async function buildBackend(): Promise<void> {
+  if (isUpToDate(COMMAND_FILE, ['backend/src'])) return;
+  const { outputFiles } = await build({
+    entryPoints: [inRepository('backend/src/application/cli.ts')],
+    outdir: dirname(COMMAND_FILE),
+    alias: { '@pet-clinic/contracts': inRepository('contracts/src') },
+    packages: 'external',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    write: false,
+  });
+  await mkdir(dirname(COMMAND_FILE), { recursive: true });
+  // Each file appears whole, and the entry last, so several servers can start at once.
+  for (const { path, contents } of outputFiles.toReversed()) {
+    await writeFile(`${path}.${process.pid}`, contents);
+    await rename(`${path}.${process.pid}`, path);
+  }
+}

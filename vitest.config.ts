@@ -1,0 +1,24 @@
+import { defineConfig } from 'vitest/config';
+
+const api = ['backend/src/**/*.test.ts'];
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: 'contracts', include: ['contracts/**/*.test.ts'] } },
+      { extends: true, test: { name: 'embedded', include: api, isolate: false } },
+      {
+        extends: true,
+        test: {
+          name: 'postgres',
+          include: api,
+          isolate: false,
+          globalSetup: 'backend/testing/with-postgres.ts',
+        },
+      },
+      { extends: true, test: { name: 'proof', include: ['backend/proof/*.test.ts'] } },
+    ],
+  },
+});
