@@ -11,8 +11,8 @@ export function findPostgresBin(): string | undefined {
   const debian = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).reverse() : [];
   return [
     process.env.POSTGRES_BIN,
-    onPath && dirname(onPath),
     ...debian.map((version) => join(DEBIAN_VERSIONS, version, 'bin')),
+    onPath && dirname(onPath),
   ]
     .flatMap((folder) => folder || [])
     .find((folder) => existsSync(join(folder, 'initdb')));

@@ -4,9 +4,9 @@ import { join } from 'node:path';
 
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 
-import { type RunningServer, startDemo } from '../src/application/start-demo';
 import { createDatabaseAt } from './postgres';
 import { World } from './world';
+import { type RunningServer, startDemo } from '../src/application/start-demo';
 
 export const TEST_NOW = '2027-03-01T08:00:00+05:30';
 

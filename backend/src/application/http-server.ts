@@ -7,12 +7,12 @@ import { SERVER_TIME_HEADER } from '@pet-clinic/contracts/common';
 import Fastify, { type onRequestHookHandler } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
-import type { Backend } from '../common/backend';
-import { notFound } from '../common/refusal';
-import type { Api } from '../common/subject';
 import { serveApiDocs } from './api-docs';
 import { replyWithError } from './error-replies';
 import { mountSubjects } from './mount-subjects';
+import type { Backend } from '../common/backend';
+import { notFound } from '../common/refusal';
+import type { Api } from '../common/subject';
 
 // Expo's development server runs on another port of the same machine.
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;

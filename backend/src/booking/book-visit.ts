@@ -1,10 +1,10 @@
 import type { NewVisit, Visit } from '@pet-clinic/contracts/visits';
 import { sql } from 'kysely';
 
+import { presentVisit, type VisitDetail } from './present-visit';
 import type { Snapshot } from '../common/backend';
 import { newId } from '../common/ids';
 import type { RequestIdentity } from '../common/owner-write';
-import { presentVisit, type VisitDetail } from './present-visit';
 
 /** One statement does it all: the owner's lock, the request key, the checks and the seats. */
 export async function bookVisit(

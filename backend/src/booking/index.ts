@@ -1,8 +1,8 @@
-import type { Subject } from '../common/subject';
 import { settleVisit } from './confirm-hold';
 import { reactions } from './reactions';
 import { clinicRoutes, ownerRoutes } from './routes';
 import { readVisitChanges } from './visit-changes';
+import type { Subject } from '../common/subject';
 
 export { requireVisit } from './read-visits';
 

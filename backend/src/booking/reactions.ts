@@ -2,11 +2,11 @@ import { indiaMomentText } from '@pet-clinic/contracts/india-time';
 import type { Visit } from '@pet-clinic/contracts/visits';
 import { sql } from 'kysely';
 
-import { invalid, Refusal } from '../common/refusal';
-import type { Reactions, UnitOfWork } from '../common/unit-of-work';
 import { cancelAndRefund } from './cancel-visit';
 import { upcomingVisitsOf } from './read-visits';
 import { requireChangeable } from './require-changeable';
+import { invalid, Refusal } from '../common/refusal';
+import type { Reactions, UnitOfWork } from '../common/unit-of-work';
 
 async function cancelAll(unit: UnitOfWork, visits: Visit[], reason: string): Promise<void> {
   for (const visit of visits) await cancelAndRefund(unit, visit, 'owner', reason);

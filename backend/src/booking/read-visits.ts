@@ -3,10 +3,10 @@ import type { Visit, VisitsQuery } from '@pet-clinic/contracts/visits';
 import { type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
 
+import { presentVisit, type VisitDetail } from './present-visit';
 import type { Snapshot } from '../common/backend';
 import { readCursor, toPage } from '../common/paging';
 import { notFound } from '../common/refusal';
-import { presentVisit, type VisitDetail } from './present-visit';
 
 const positionSchema = z.tuple([instantInputSchema, idSchema]);
 

@@ -2,12 +2,12 @@ import type { VisitOutcome } from '@pet-clinic/contracts/clinic-system';
 import type { Visit } from '@pet-clinic/contracts/visits';
 
 import { type Reach, requireReachOver } from '../clinic-system';
-import { type Backend, snapshotOf } from '../common/backend';
-import { notFound, Refusal } from '../common/refusal';
-import { withOwnerLock } from '../common/unit-of-work';
 import { cancelAndRefund } from './cancel-visit';
 import { requireVisit } from './read-visits';
 import { updateVisit } from './update-visit';
+import { type Backend, snapshotOf } from '../common/backend';
+import { notFound, Refusal } from '../common/refusal';
+import { withOwnerLock } from '../common/unit-of-work';
 
 type Outcome = VisitOutcome['status'];
 

@@ -1,11 +1,11 @@
 import { epochMs } from '@pet-clinic/contracts/india-time';
 import type { Visit, VisitMove } from '@pet-clinic/contracts/visits';
 
-import { notFound } from '../common/refusal';
-import type { UnitOfWork } from '../common/unit-of-work';
 import { requireVisit } from './read-visits';
 import { requireChangeable } from './require-changeable';
 import { updateVisit } from './update-visit';
+import { notFound } from '../common/refusal';
+import type { UnitOfWork } from '../common/unit-of-work';
 
 /** One update frees the old seats and takes the new, so a refusal leaves the visit where it was. */
 export async function rescheduleVisit(

@@ -1,9 +1,9 @@
 import type { Visit } from '@pet-clinic/contracts/visits';
 import type { Updateable } from 'kysely';
 
+import { requireVisit } from './read-visits';
 import type { Tables } from '../common/database/tables';
 import type { UnitOfWork } from '../common/unit-of-work';
-import { requireVisit } from './read-visits';
 
 /** Triggers check the change, move the seats, add to the history and tell the clinic. */
 export async function updateVisit(

@@ -3,10 +3,10 @@ import type { PageQuery } from '@pet-clinic/contracts/common';
 import { sql } from 'kysely';
 import * as z from 'zod';
 
+import type { Reach } from './reach';
 import { type Backend, type Snapshot, snapshotOf } from '../common/backend';
 import { readCursor, writeCursor } from '../common/paging';
 import { lockName, transact, type UnitOfWork } from '../common/unit-of-work';
-import type { Reach } from './reach';
 
 /** Turns rows of `changes`, given by id, into the `data` of their feed items, keyed by that id. */
 export type ChangeReader = (snapshot: Snapshot, changeIds: number[]) => Promise<Map<number, Change['data']>>;

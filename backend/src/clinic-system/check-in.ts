@@ -1,11 +1,11 @@
 import type { CheckIn } from '@pet-clinic/contracts/clinic-system';
 import { epochMs, HOUR_MS } from '@pet-clinic/contracts/india-time';
 
+import { type Reach, requireClinic } from './reach';
 import type { Backend } from '../common/backend';
 import { newId } from '../common/ids';
 import { notFound, tooMany } from '../common/refusal';
 import { lockName, transact, type UnitOfWork } from '../common/unit-of-work';
-import { type Reach, requireClinic } from './reach';
 
 const MAX_CHECK_INS_PER_HOUR = 60;
 

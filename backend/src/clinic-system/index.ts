@@ -1,5 +1,5 @@
-import type { Subject } from '../common/subject';
 import { clinicRoutes } from './routes';
+import type { Subject } from '../common/subject';
 
 export type { ChangeReader } from './changes';
 export { authenticateKey, issueKey } from './keys';

@@ -2,12 +2,12 @@ import type { IssuedKey, KeySummary, NewKey } from '@pet-clinic/contracts/clinic
 import type { Paged, PageQuery } from '@pet-clinic/contracts/common';
 import type { FastifyRequest } from 'fastify';
 
+import { requireKnownClinic } from './reach';
 import type { Backend, Snapshot } from '../common/backend';
 import { bearerDigest } from '../common/bearer';
 import { digestOf, newId, newSecret } from '../common/ids';
 import { idPositionSchema, readCursor, toPage } from '../common/paging';
 import { notFound, Refusal } from '../common/refusal';
-import { requireKnownClinic } from './reach';
 
 const SUMMARY_COLUMNS = ['id', 'clinicId', 'label', 'createdAt'] as const;
 

@@ -9,12 +9,12 @@ import {
 } from '@pet-clinic/contracts/clinic-system';
 import { idParamsSchema, noContentSchema, pageOf, pageQuerySchema } from '@pet-clinic/contracts/common';
 
-import { snapshotOf } from '../common/backend';
-import type { Routes } from '../common/subject';
 import { readChanges } from './changes';
 import { checkIn } from './check-in';
 import { issueKey, listKeys, revokeKey } from './keys';
 import { networkKeyOnly } from './reach';
+import { snapshotOf } from '../common/backend';
+import type { Routes } from '../common/subject';
 
 export const clinicRoutes: Routes = (api, backend) => {
   api.get(

@@ -1,5 +1,5 @@
-import type { Subject } from '../common/subject';
 import { clinicRoutes, publicRoutes } from './routes';
+import type { Subject } from '../common/subject';
 
 export { putClinic } from './put-clinic';
 export { putService } from './put-service';

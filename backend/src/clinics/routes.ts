@@ -8,12 +8,12 @@ import {
 import { idParamsSchema, wholeListOf } from '@pet-clinic/contracts/common';
 
 import { networkKeyOnly, requireReachOver } from '../clinic-system';
-import { snapshotOf } from '../common/backend';
-import type { Routes } from '../common/subject';
-import { transact } from '../common/unit-of-work';
 import { putClinic } from './put-clinic';
 import { putService } from './put-service';
 import { listClinics, listServices } from './read-network';
+import { snapshotOf } from '../common/backend';
+import type { Routes } from '../common/subject';
+import { transact } from '../common/unit-of-work';
 
 export const publicRoutes: Routes = (api, backend) => {
   api.get(

@@ -10,9 +10,9 @@ import {
 } from '@pet-clinic/contracts/india-time';
 import { sql } from 'kysely';
 
+import { bookingsWithoutRoom, lockDiary } from './conflicts';
 import { invalid } from '../common/refusal';
 import type { UnitOfWork } from '../common/unit-of-work';
-import { bookingsWithoutRoom, lockDiary } from './conflicts';
 
 /** A slot of the push, with its row number, or a stored one on the day before or after. */
 interface Span {

@@ -18,12 +18,12 @@ import {
 import { idParamsSchema, noContentSchema, wholeListOf } from '@pet-clinic/contracts/common';
 
 import { requireClinic } from '../clinic-system';
-import { snapshotOf } from '../common/backend';
-import type { Routes } from '../common/subject';
-import { transact } from '../common/unit-of-work';
 import { alternativesTo, daysWithRoom, earliestStarts, slotsOfDay } from './availability';
 import { deleteDeskBooking, putDeskBooking } from './desk-bookings';
 import { pushSlots } from './push-slots';
+import { snapshotOf } from '../common/backend';
+import type { Routes } from '../common/subject';
+import { transact } from '../common/unit-of-work';
 
 export const publicRoutes: Routes = (api, backend) => {
   api.get(

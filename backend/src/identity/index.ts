@@ -1,8 +1,8 @@
-import { forgetOldRequestKeys } from '../common/owner-write';
-import type { Subject } from '../common/subject';
 import { ownerRoutes, publicRoutes } from './routes';
 import { forgetIdleSessions } from './sessions';
 import { forgetOldAttempts } from './sign-in-attempts';
+import { forgetOldRequestKeys } from '../common/owner-write';
+import type { Subject } from '../common/subject';
 
 export { findOrCreateOwner, updateOwner } from './profile';
 export { authenticateOwner } from './sessions';

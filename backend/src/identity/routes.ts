@@ -8,14 +8,14 @@ import {
   signedInSchema,
 } from '@pet-clinic/contracts/identity';
 
-import { snapshotOf } from '../common/backend';
-import { ownerWrite } from '../common/owner-write';
-import type { Routes } from '../common/subject';
 import { deleteAccount } from './delete-account';
 import { readOwner, updateOwner } from './profile';
 import { sendCode } from './send-code';
 import { closeSession } from './sessions';
 import { verifyCode } from './verify-code';
+import { snapshotOf } from '../common/backend';
+import { ownerWrite } from '../common/owner-write';
+import type { Routes } from '../common/subject';
 
 export const publicRoutes: Routes = (api, backend) => {
   api.post(

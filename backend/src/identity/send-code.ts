@@ -4,10 +4,10 @@ import { type CodeSent, SIGN_IN_CODE_LENGTH } from '@pet-clinic/contracts/identi
 import { MINUTE_MS } from '@pet-clinic/contracts/india-time';
 import { sql } from 'kysely';
 
+import { beginAttempt, codeDigest } from './sign-in-attempts';
 import type { Backend } from '../common/backend';
 import { Refusal, tooMany } from '../common/refusal';
 import { transact } from '../common/unit-of-work';
-import { beginAttempt, codeDigest } from './sign-in-attempts';
 
 const RESEND_WAIT_MS = 30_000;
 const WINDOW_MS = 15 * MINUTE_MS;

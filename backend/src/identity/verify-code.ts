@@ -2,13 +2,13 @@ import type { SignedIn } from '@pet-clinic/contracts/identity';
 import { MINUTE_MS } from '@pet-clinic/contracts/india-time';
 import type { Updateable } from 'kysely';
 
+import { findOrCreateOwner } from './profile';
+import { openSession } from './sessions';
+import { beginAttempt, codeDigest, LOCK_MS, phoneLocked } from './sign-in-attempts';
 import type { Backend } from '../common/backend';
 import type { Tables } from '../common/database/tables';
 import { Refusal } from '../common/refusal';
 import { transact, type UnitOfWork } from '../common/unit-of-work';
-import { findOrCreateOwner } from './profile';
-import { openSession } from './sessions';
-import { beginAttempt, codeDigest, LOCK_MS, phoneLocked } from './sign-in-attempts';
 
 const CODE_LIFETIME_MS = 5 * MINUTE_MS;
 const MAX_WRONG_TRIES = 5;

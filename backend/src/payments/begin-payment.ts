@@ -1,9 +1,9 @@
+import { requireGateway, settleItem } from './payable';
+import { markSavepoint } from './savepoint';
 import type { Backend } from '../common/backend';
 import type { PaidItem } from '../common/events';
 import { newId } from '../common/ids';
 import type { UnitOfWork } from '../common/unit-of-work';
-import { requireGateway, settleItem } from './payable';
-import { markSavepoint } from './savepoint';
 
 /**
  * Records the intent to charge before any money moves, and answers the payment's id. An item that is paid,

@@ -1,13 +1,13 @@
 import type { Payment } from '@pet-clinic/contracts/payments';
 
-import type { Backend } from '../common/backend';
-import type { ChargeOutcome } from '../common/providers';
-import { Refusal } from '../common/refusal';
-import { type UnitOfWork, withOwnerLock } from '../common/unit-of-work';
 import { requireGateway, settleItem } from './payable';
 import { readPayment } from './read-payments';
 import { sendRefund } from './refund';
 import { markSavepoint } from './savepoint';
+import type { Backend } from '../common/backend';
+import type { ChargeOutcome } from '../common/providers';
+import { Refusal } from '../common/refusal';
+import { type UnitOfWork, withOwnerLock } from '../common/unit-of-work';
 
 /** Answers false when the item went, or its price changed, while the charge was in flight. */
 async function tryToSettle(backend: Backend, unit: UnitOfWork, payment: Payment): Promise<boolean> {

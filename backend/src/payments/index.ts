@@ -1,6 +1,6 @@
-import type { Subject } from '../common/subject';
 import { repairPayments } from './repair-payments';
 import { ownerRoutes } from './routes';
+import type { Subject } from '../common/subject';
 
 export { notPayable, type Payable, requireGateway } from './payable';
 export { refundItem } from './refund';

@@ -1,7 +1,7 @@
+import { requireGateway } from './payable';
 import type { Backend } from '../common/backend';
 import type { PaidItem } from '../common/events';
 import { type UnitOfWork, withOwnerLock } from '../common/unit-of-work';
-import { requireGateway } from './payable';
 
 /** Does nothing unless a refund is due. Safe to repeat, as the gateway's refund is. */
 export async function sendRefund(backend: Backend, id: string): Promise<void> {

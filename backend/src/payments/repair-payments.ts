@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-import type { Job } from '../common/subject';
 import { finishPayment } from './finish-payment';
+import type { Job } from '../common/subject';
 
 /** Finishes the charges and refunds that a crash or a silent gateway left open. */
 export const repairPayments: Job = {

@@ -1,12 +1,12 @@
 import { pageOf, pageQuerySchema } from '@pet-clinic/contracts/common';
 import { paymentSchema, paymentTargetSchema } from '@pet-clinic/contracts/payments';
 
-import { snapshotOf } from '../common/backend';
-import { ownerWrite } from '../common/owner-write';
-import type { Routes } from '../common/subject';
 import { beginPayment } from './begin-payment';
 import { finishPayment } from './finish-payment';
 import { listPayments } from './read-payments';
+import { snapshotOf } from '../common/backend';
+import { ownerWrite } from '../common/owner-write';
+import type { Routes } from '../common/subject';
 
 export const ownerRoutes: Routes = (api, backend) => {
   api.post(

@@ -1,6 +1,6 @@
+import { requirePet } from './read-pets';
 import type { Events } from '../common/events';
 import type { UnitOfWork } from '../common/unit-of-work';
-import { requirePet } from './read-pets';
 
 export async function deletePet(unit: UnitOfWork, ownerId: string, petId: string): Promise<void> {
   await unit.announce('petDeleted', await requirePet(unit, ownerId, petId));

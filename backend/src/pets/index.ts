@@ -1,6 +1,6 @@
-import type { Subject } from '../common/subject';
 import { deletePetsOfAccount } from './delete-pet';
 import { ownerRoutes } from './routes';
+import type { Subject } from '../common/subject';
 
 export { requirePet } from './read-pets';
 export { addPet } from './save-pet';

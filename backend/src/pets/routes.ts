@@ -1,12 +1,12 @@
 import { idParamsSchema, noContentSchema, pageOf, pageQuerySchema } from '@pet-clinic/contracts/common';
 import { newPetSchema, petPatchSchema, petSchema } from '@pet-clinic/contracts/pets';
 
-import { snapshotOf } from '../common/backend';
-import { ownerWrite } from '../common/owner-write';
-import type { Routes } from '../common/subject';
 import { deletePet } from './delete-pet';
 import { listPets, requirePet } from './read-pets';
 import { addPet, changePet } from './save-pet';
+import { snapshotOf } from '../common/backend';
+import { ownerWrite } from '../common/owner-write';
+import type { Routes } from '../common/subject';
 
 export const ownerRoutes: Routes = (api, backend) => {
   api.get(

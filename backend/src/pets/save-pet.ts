@@ -1,10 +1,10 @@
 import { indiaDate } from '@pet-clinic/contracts/india-time';
 import { MAX_PETS, type NewPet, type Pet, type PetPatch } from '@pet-clinic/contracts/pets';
 
+import { listPets, requirePet } from './read-pets';
 import { newId } from '../common/ids';
 import { invalid, limitReached } from '../common/refusal';
 import type { UnitOfWork } from '../common/unit-of-work';
-import { listPets, requirePet } from './read-pets';
 
 async function checkSaved(unit: UnitOfWork, ownerId: string, petId: string): Promise<Pet> {
   const pet = await requirePet(unit, ownerId, petId);

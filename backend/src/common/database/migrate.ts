@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import { type Migration, Migrator, sql } from 'kysely';
 
-import { MIGRATIONS_DIR } from '../../paths';
 import type { Database } from './tables';
+import { MIGRATIONS_DIR } from '../../paths';
 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const migrations = (await readdir(MIGRATIONS_DIR)).map((file): [string, Migration] => [
