@@ -4,8 +4,9 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import { SERVER_TIME_HEADER } from '@pet-clinic/contracts/common';
-import Fastify, { type onRequestHookHandler } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import Fastify, { type FastifySerializerCompiler, type onRequestHookHandler } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 
 import { serveApiDocs } from './api-docs';
 import { replyWithError } from './error-replies';
@@ -16,6 +17,12 @@ import type { Api } from '../common/subject';
 
 // Expo's development server runs on another port of the same machine.
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+/** Parsing drops every field that a reply's schema does not name, and is much faster than zod's encoding. */
+const serializerCompiler: FastifySerializerCompiler<ZodType> =
+  ({ schema }) =>
+  (reply) =>
+    JSON.stringify(schema.parse(reply));
 
 /** Many clients label every POST as JSON, including one with nothing to send. */
 function acceptEmptyJson(app: Api): void {
