@@ -55,7 +55,6 @@ test('deleting a pet cancels its visits, unless one is inside the 2 hours', asyn
   await demo.setClock(new Date(epochMs(visit.start) - HOUR_MS));
   await page.goto('/');
   await button(page, "Bruno's profile").click();
-  await page.getByRole('tab', { name: 'Appointments' }).click();
   await expect(button(page, /for Bruno, .*Confirmed$/)).toBeVisible();
   await button(page, 'Edit Bruno').click();
   await button(page, 'Delete pet').click();

@@ -14,7 +14,7 @@ const attemptKey = ({ purpose, refId }: PaymentTarget): string[] => ['payment', 
 
 onSignOut(() => queryClient.getMutationCache().clear());
 
-/** Reloads whatever a payment can settle: visits, orders, invoices and the seats or stock behind them. */
+/** Reloads whatever a payment can settle: visits and the seats behind them. */
 export const refreshPayables = (): Promise<void> =>
   queryClient.invalidateQueries({ predicate: isAccountQuery }, { cancelRefetch: false });
 

@@ -85,7 +85,7 @@ function useVisitChange<Input>(
   return useMutation({
     mutationFn: change,
     onSuccess: (visit) => queryClient.setQueryData(visitKey(visit.id), visit),
-    // Seats, reminders and invoices all follow a visit, and a refusal means that our copy was stale.
+    // Free seats follow a visit, and a refusal means that our copy was stale.
     onSettled: () => void refreshAccountData(),
   });
 }

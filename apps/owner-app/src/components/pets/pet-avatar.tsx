@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { RoundIcon } from '@/components/ui/round-icon';
 
 interface Props {
-  pet: Pick<Pet, 'name' | 'species' | 'photoKey'>;
+  pet: Pick<Pet, 'species'>;
   size?: number;
 }
 

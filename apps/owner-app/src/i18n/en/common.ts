@@ -31,7 +31,6 @@ export const common = {
     home: 'Home',
     clinics: 'Clinics',
     appointments: 'Appointments',
-    shop: 'Shop',
     account: 'Account',
   },
   species: { dog: 'Dog', cat: 'Cat' },

@@ -6,8 +6,6 @@ export const home = {
   bookVetHint: 'Check-ups, vaccines, tests',
   bookGrooming: 'Book Grooming',
   bookGroomingHint: 'Baths, haircuts, nail trims',
-  shop: 'Shop',
-  records: 'Records',
   next: 'Next appointment',
   noVisits: 'No appointments yet',
   noVisitsHint: 'Your next visit will show here.',

@@ -2,7 +2,7 @@ export const pets = {
   add: 'Add pet',
   first: {
     title: 'Add your first pet',
-    message: 'A name is all it takes. Then book visits and keep their records here.',
+    message: 'A name is all it takes. Then you can book their first visit.',
   },
   missing: { title: 'Pet not found', message: 'This pet is no longer on your account.' },
   editTitle: 'Edit {{name}}',
@@ -34,18 +34,10 @@ export const pets = {
     weeks_one: '{{count}} week',
     weeks_other: '{{count}} weeks',
   },
-  tabs: {
-    label: 'About this pet',
-    records: 'Records',
-    vaccinations: 'Vaccinations',
-    reminders: 'Reminders',
-    appointments: 'Appointments',
-  },
   remove: {
     action: 'Delete pet',
     title: 'Delete {{name}}?',
-    message:
-      "{{name}}'s upcoming visits will be cancelled, and refunded if you paid online. Records and reminders will be hidden. Your invoices stay.",
+    message: "{{name}}'s upcoming visits will be cancelled, and refunded if you paid online.",
     keep: 'Keep {{name}}',
   },
 } as const;

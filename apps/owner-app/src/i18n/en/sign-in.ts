@@ -1,6 +1,6 @@
 export const signIn = {
   title: 'Care for your pet, booked in a minute',
-  pitch: 'Vets, grooming, health records and supplies.',
+  pitch: 'Vet and grooming visits at a clinic near you.',
   phone: 'Mobile number',
   phoneHint: "We'll text you a 6-digit code.",
   countryCode: '+91',
@@ -27,9 +27,6 @@ export const signIn = {
   welcome: {
     title: 'Welcome',
     subtitle: 'Tell us who you are and where you live.',
-    name: 'Your name',
-    city: 'City',
-    cityHint: 'Clinics in your city come first. You can book at any of them.',
     otherNumber: 'Use another number',
   },
 } as const;

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/foundation/screen';
-import { VisitReminderToggle } from '@/components/reminders/visit-reminder-toggle';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -50,7 +49,6 @@ export function Confirmation({ visit }: { visit: Visit }): ReactElement {
         )}
       </Card>
       <VisitSummary visit={visit} />
-      <VisitReminderToggle visit={visit} />
       <ChangeDeadline start={visit.start} />
     </Screen>
   );

@@ -12,7 +12,6 @@ import { QueryFallback } from '@/components/foundation/query-fallback';
 import { Screen } from '@/components/foundation/screen';
 import { FirstPetCard } from '@/components/pets/first-pet-card';
 import { PetRow } from '@/components/pets/pet-row';
-import { DueReminders } from '@/components/reminders/due-reminders';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { SectionTitle } from '@/components/ui/section-title';
@@ -70,7 +69,6 @@ export function OwnerHomeScreen(): ReactElement {
       )}
       <Shortcuts petId={pet?.id} />
       <EmergencyButton />
-      <DueReminders petId={pet?.id} />
       {pets.length > 0 && (
         <>
           <SectionTitle title={t('home.yourPets')} />

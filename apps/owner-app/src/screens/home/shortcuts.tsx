@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { RoundIcon } from '@/components/ui/round-icon';
 import { Text } from '@/components/ui/text';
 import { CATEGORY_TINTS } from '@/components/visits/visit-facts';
@@ -20,10 +19,6 @@ export function Shortcuts({ petId }: { petId: string | undefined }): ReactElemen
   const { t } = useTranslation();
   const isOnline = useOnline();
   const forPet = petId ? { petId } : {};
-  const places = [
-    { word: 'shop', open: () => router.navigate('/shop') },
-    { word: 'records', open: () => router.push({ pathname: '/records', params: forPet }) },
-  ] as const;
 
   return (
     <View style={styles.grid}>
@@ -44,12 +39,6 @@ export function Shortcuts({ petId }: { petId: string | undefined }): ReactElemen
           </View>
         </Card>
       ))}
-      {places.map(({ word, open }) => (
-        <Card key={word} label={t(`home.${word}`)} onPress={open} style={[styles.tile, styles.slim]}>
-          <Icon name={word} size={24} color="primary" />
-          <Text variant="strong">{t(`home.${word}`)}</Text>
-        </Card>
-      ))}
     </View>
   );
 }
@@ -57,5 +46,4 @@ export function Shortcuts({ petId }: { petId: string | undefined }): ReactElemen
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   tile: { flexGrow: 1, flexBasis: '40%' },
-  slim: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: space.md },
 });

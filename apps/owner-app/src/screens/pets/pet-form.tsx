@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { indiaDate } from '@pet-clinic/contracts/india-time';
 import { type NewPet, newPetSchema, type Pet, SEXES, SPECIES } from '@pet-clinic/contracts/pets';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
 import { BREEDS } from './breeds';
 import { Screen } from '@/components/foundation/screen';
-import { PetPhotoField } from '@/components/records/pet-photo-field';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/failure-notice';
 import { FormChips } from '@/components/ui/form-chips';
@@ -56,7 +55,6 @@ export function PetForm({ title, pet, onSaved, isDiscarding, children }: Props):
   const { t } = useTranslation();
   const now = useNow();
   const save = useSavePet(pet?.id);
-  const [isPhotoBusy, setPhotoBusy] = useState(false);
   const { control, handleSubmit, getValues, setValue, formState } = useForm<PetFields, unknown, NewPet>({
     resolver: zodResolver(petFormSchema),
     defaultValues: pet ?? BLANK,
@@ -78,25 +76,12 @@ export function PetForm({ title, pet, onSaved, isDiscarding, children }: Props):
           <Button
             label={t('pets.form.save')}
             busy={save.isPending}
-            disabled={isPhotoBusy}
             needsNetwork
             onPress={handleSubmit((details) => save.mutate(details, { onSuccess: onSaved }))}
           />
         </>
       }
     >
-      <Controller
-        control={control}
-        name="photoKey"
-        render={({ field }) => (
-          <PetPhotoField
-            value={field.value ?? null}
-            onChange={field.onChange}
-            species={species}
-            onBusyChange={setPhotoBusy}
-          />
-        )}
-      />
       <FormText
         control={control}
         name="name"

@@ -1,3 +1,0 @@
-export function OfflinePrefetch(): null {
-  return null;
-}

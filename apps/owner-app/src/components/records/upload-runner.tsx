@@ -1,3 +1,0 @@
-export function UploadRunner(): null {
-  return null;
-}

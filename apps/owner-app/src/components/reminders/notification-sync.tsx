@@ -1,3 +1,0 @@
-export function NotificationSync(): null {
-  return null;
-}

@@ -1,1 +1,0 @@
-export const addresses = {} as const;

@@ -1,1 +1,0 @@
-export const invoices = {} as const;

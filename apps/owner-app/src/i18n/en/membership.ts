@@ -1,1 +1,0 @@
-export const membership = {} as const;
