@@ -26,7 +26,7 @@ export function settleItem(
   { purpose, userId, refId }: PaidItem,
 ): Promise<Bill> {
   const settle = subjects.find((subject) => subject.payables?.[purpose])?.payables?.[purpose];
-  if (!settle) throw notPayable(`A ${purpose} is bought through the app store.`);
+  if (!settle) throw notPayable(`That ${purpose} cannot be paid for here.`);
   return settle(unit, userId, refId);
 }
 
