@@ -19,7 +19,7 @@ export interface ChargeOutcome {
  * Both calls must be safe to repeat, also concurrently: a repeat moves no more money and gives the first
  * outcome. Reject when the outcome is unknown, and the server asks again.
  */
-export interface PaymentGateway {
+export interface ChargeProvider {
   charge(charge: Charge): Promise<ChargeOutcome>;
   refund(charge: Charge & { providerOrderId: string | null }): Promise<void>;
 }
@@ -36,6 +36,6 @@ export interface ReceiptVerifier {
 /** What an operator's module exports for live mode. */
 export interface Providers {
   codeSender: CodeSender;
-  paymentGateway?: PaymentGateway;
+  paymentGateway?: ChargeProvider;
   receiptVerifier?: ReceiptVerifier;
 }

@@ -2,7 +2,7 @@ import type { PaymentPurpose } from '@pet-clinic/contracts/payments';
 
 import type { Backend } from '../common/backend';
 import type { Bill, PaidItem } from '../common/events';
-import type { PaymentGateway } from '../common/providers';
+import type { ChargeProvider } from '../common/providers';
 import { Refusal } from '../common/refusal';
 import type { UnitOfWork } from '../common/unit-of-work';
 
@@ -30,7 +30,7 @@ export function settleItem(
   return settle(unit, userId, refId);
 }
 
-export function requireGateway({ providers }: Backend): PaymentGateway {
+export function requireGateway({ providers }: Backend): ChargeProvider {
   if (providers.paymentGateway) return providers.paymentGateway;
   throw new Refusal(422, 'online_payment_unavailable', 'Online payment is not available.');
 }
