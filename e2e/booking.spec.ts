@@ -1,3 +1,4 @@
+import { indiaDate, indiaInstant, shiftDate } from '@pet-clinic/contracts/india-time';
 import type { Locator, Page } from '@playwright/test';
 
 import {
@@ -84,11 +85,17 @@ test('Acceptance check 2: Grooming booking', async ({ page, api, owner, server }
   });
 });
 
-for (const [shortcut, category] of [
-  ['Book Grooming', 'grooming'],
-  ['Book Vet', 'consultation'],
+for (const [shortcut, category, time] of [
+  ['Book Grooming', 'grooming', '23:50'],
+  ['Book Vet', 'consultation', '12:00'],
 ] as const) {
-  test(`${shortcut} takes five taps from Home to a confirmed visit`, async ({ page, api, owner }) => {
+  test(`${shortcut} takes five taps from Home to a confirmed visit at ${time}`, async ({
+    page,
+    api,
+    owner,
+    demo,
+  }) => {
+    await demo.setClock(indiaInstant(shiftDate(indiaDate(Date.now()), 1), time));
     await owner.addPet();
     const opening = await findOpening(api, category);
     const taps: Locator[] = [

@@ -16,7 +16,7 @@ export interface Opening {
 
 let openingsTaken = 0;
 
-/** A free slot for a dog in Bengaluru, at least two days off, on a day that earlier tests left alone. */
+/** A free slot for a dog in Bengaluru, at least three days off, on a day that earlier tests left alone. */
 export async function findOpening(api: ApiCaller, category: ServiceCategory = 'grooming'): Promise<Opening> {
   const clinics: Clinic[] = (await api.get('/clinics')).items;
   const services: ServiceItem[] = (await api.get('/services')).items;
@@ -26,7 +26,7 @@ export async function findOpening(api: ApiCaller, category: ServiceCategory = 'g
   )!;
   const diary = `clinicId=${clinic.id}&serviceItemId=${service.id}`;
   const days = ((await api.get(`/availability/days?${diary}`)).items as DayRoom[])
-    .slice(2)
+    .slice(3)
     .filter((day) => day.free > 3);
   const { date } = days[openingsTaken++ % days.length]!;
   const slots: Slot[] = (await api.get(`/slots?${diary}&category=${category}&date=${date}`)).items;

@@ -20,7 +20,7 @@ export function TimeChip({ slot, selected, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isChosen = selected && slot.available;
-  const note = slot.seatsLeft === 1 ? t('booking.time.lastSeat') : undefined;
+  const note = slot.seatsLeft === 1 && slot.capacity > 1 ? t('booking.time.lastSeat') : undefined;
   return (
     <Touchable
       label={[timeText(slot.start), note].filter(Boolean).join(', ')}

@@ -18,8 +18,7 @@ export const signIn = {
   },
   demo: {
     title: 'This is a demo',
-    sample: 'Use any mobile number, or the sample account {{phone}}.',
-    useSample: 'Use the sample account',
+    anyNumber: 'Use any Indian mobile number. The clinics and prices are sample data.',
     code: 'Demo code: {{code}}',
     noSms: 'The demo sends no SMS.',
     useCode: 'Use this code',

@@ -49,8 +49,8 @@ test('the time step opens on the first day with room, and marks full days and la
       },
       'GET /slots': {
         items: [
-          { start: at('11:45'), available: false, seatsLeft: 0 },
-          { start: at('17:00'), available: true, seatsLeft: 1 },
+          { start: at('11:45'), available: false, capacity: 2, seatsLeft: 0 },
+          { start: at('17:00'), available: true, capacity: 2, seatsLeft: 1 },
         ],
       },
     },

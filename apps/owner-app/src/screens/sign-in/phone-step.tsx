@@ -31,10 +31,10 @@ const withoutCountry = (phone: string): string => spacedMobile(phone).replace(/^
 
 export function PhoneStep({ sent, onSent, onResume }: Props): ReactElement {
   const { t } = useTranslation();
-  const samplePhone = useServerConfig().data?.sampleAccountPhone;
+  const isDemo = useServerConfig().data?.mode === 'demo';
   const request = useRequestCode();
   const wait = useWait();
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { phone: withoutCountry(sent?.phone ?? '') },
   });
@@ -43,11 +43,6 @@ export function PhoneStep({ sent, onSent, onResume }: Props): ReactElement {
     if (phone === sent?.phone && serverNow() < sent.resendAt) onResume();
     else request.mutate(phone, { onSuccess: (reply) => onSent(phone, reply), onError: wait.note });
   });
-
-  function sendToSample(phone: string): void {
-    setValue('phone', withoutCountry(phone));
-    void send();
-  }
 
   return (
     <Screen
@@ -89,20 +84,9 @@ export function PhoneStep({ sent, onSent, onResume }: Props): ReactElement {
         onSubmitEditing={() => void send()}
       />
       {!asksToWait(request.error) && <FailureNotice error={request.error} onRetry={send} />}
-      {samplePhone ? (
-        <Notice
-          tint="neutral"
-          title={t('signIn.demo.title')}
-          message={t('signIn.demo.sample', { phone: spacedMobile(samplePhone) })}
-        >
-          <Button
-            compact
-            variant="outline"
-            label={t('signIn.demo.useSample')}
-            onPress={() => sendToSample(samplePhone)}
-          />
-        </Notice>
-      ) : null}
+      {isDemo && (
+        <Notice tint="neutral" title={t('signIn.demo.title')} message={t('signIn.demo.anyNumber')} />
+      )}
       <EmergencyButton />
     </Screen>
   );
