@@ -7,6 +7,9 @@ import type { Fix } from '@/device/location';
 import { translator } from '@/i18n';
 import { clockText, dayText, withZone } from '@/i18n/time-text';
 
+/** Beyond this, a clinic is out of everyday reach. */
+export const FAR_KM = 50;
+
 const hourText = (moment: number): string => withZone(clockText(indiaClock(moment), { short: true }));
 
 function comingText(moment: number, now: number): string {
@@ -37,7 +40,7 @@ export function placeText(clinic: Clinic, position?: Fix): string {
   if (!position) return place;
   const km = kmBetween(position, clinic);
   const distance = position.isApproximate
-    ? translator.t('clinics.aboutKm', { km: kmText(Math.ceil(km)) })
+    ? translator.t('clinics.aboutKm', { km: kmText(Math.max(1, Math.round(km))) })
     : translator.t('clinics.km', { km: kmText(km) });
   return `${place} · ${distance}`;
 }

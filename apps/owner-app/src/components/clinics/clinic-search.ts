@@ -1,10 +1,10 @@
 import type { Clinic } from '@pet-clinic/contracts/clinics';
-import { nearestFirst, type Point } from '@pet-clinic/contracts/distance';
+import { kmBetween, nearestFirst, type Point } from '@pet-clinic/contracts/distance';
 import { openStateAt } from '@pet-clinic/contracts/hours';
 import { epochMs } from '@pet-clinic/contracts/india-time';
 import { namesOfCity, placeKey } from '@pet-clinic/contracts/places';
 
-import { citiesOf } from './clinic-facts';
+import { citiesOf, FAR_KM } from './clinic-facts';
 
 export interface ClinicFilters {
   text: string;
@@ -42,8 +42,11 @@ export function arrangeClinics(
     const start = starts?.get(id);
     return start ? epochMs(start) : Number.MAX_SAFE_INTEGER;
   };
+  // An earlier time in a distant city is no use, so soonest ranks the clinics within reach first.
+  const farness = (clinic: Clinic): number =>
+    Number(position !== undefined && kmBetween(position, clinic) > FAR_KM);
   const ordered = (position ? nearestFirst(position, clinics) : [...clinics]).sort(
-    (one, other) => startOf(one) - startOf(other),
+    (one, other) => farness(one) - farness(other) || startOf(one) - startOf(other),
   );
   if (position) return [{ members: ordered }];
   return citiesOf(clinics, homeCity).map((city) => ({

@@ -3,9 +3,9 @@ import { emergencyOrder } from '@pet-clinic/contracts/emergency';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ClinicBadges } from './clinic-badges';
-import { citiesOf, placeText } from './clinic-facts';
+import { citiesOf, openingText, placeText } from './clinic-facts';
 import { Placeholder } from '@/components/foundation/placeholder';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
@@ -73,7 +73,11 @@ export function EmergencyCall({ clinics, position }: Props): ReactElement {
   return (
     <>
       <ListRow icon="clinic" tint="danger" title={clinic.name} subtitle={placeText(clinic, position)} />
-      <ClinicBadges clinic={clinic} now={now} />
+      <Badge
+        icon="clock"
+        tint="success"
+        label={clinic.emergency24x7 ? t('clinics.allHours') : openingText(clinic, now)}
+      />
       <Text selectable color="muted">
         {canCall ? clinic.phone : t('visits.cannotCall', { phone: clinic.phone })}
       </Text>

@@ -3,13 +3,11 @@ import { kmBetween, nearestFirst } from '@pet-clinic/contracts/distance';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { kmText } from './clinic-facts';
+import { FAR_KM, kmText } from './clinic-facts';
 import { PermissionNotice } from '@/components/foundation/permission-notice';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useWhereabouts } from '@/hooks/use-whereabouts';
-
-const FAR_KM = 50;
 
 /** Says why distances are missing or rough, and what would bring them. */
 export function LocationNotice({ clinics }: { clinics: Clinic[] }): ReactElement | null {

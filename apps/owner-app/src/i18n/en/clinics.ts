@@ -1,8 +1,8 @@
 export const clinics = {
   search: 'Search by name or area',
   place: '{{area}}, {{city}}',
-  km: '{{km}} km',
-  aboutKm: 'About {{km}} km',
+  km: '{{km}}\u00a0km',
+  aboutKm: 'About {{km}}\u00a0km',
   allHours: '24/7 emergency',
   lastUsed: 'Last used',
   earliest: 'Earliest: {{when}}',
