@@ -37,6 +37,8 @@ declare
   is_new_booking boolean := new.status in ('confirmed', 'pending_payment')
     and (tg_op = 'INSERT' or old.hold_until <= new.changed_at);
 begin
+  -- A server whose clock lags must not make a claim look older than the hold that it replaced.
+  if not is_moved then new.changed_at := greatest(new.changed_at, old.changed_at); end if;
   if is_new_booking then perform check_new_booking(new); end if;
   if (is_new_booking or is_moved) and not is_bookable_start(new.starts_at, new.changed_at) then
     perform refuse(422, 'slot_unavailable', 'Choose a time from now to 30 days ahead.');
