@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { beforeAll, onTestFinished } from 'vitest';
 
+import { buildBackend } from '../../../scripts/build-backend';
 import { startPostgres } from '../../testing/postgres';
 import { startServerProcess } from '../../testing/server-process';
 import { clientFor, World } from '../../testing/world';
@@ -20,6 +21,8 @@ export function useCluster() {
 
 /** API processes that share one database and end with the test. Without a URL, it is the embedded one. */
 export async function startFleet(size: number, databaseUrl = '') {
+  // Built first, because two builds at once in one process would share their temporary files.
+  await buildBackend();
   const dataDir = await mkdtemp(join(tmpdir(), 'pet-clinic-proof-'));
   const start = () =>
     startServerProcess({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl, SAMPLE_DATA: 'off' });
