@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
@@ -23,7 +24,8 @@ export async function buildBackend(): Promise<void> {
   await mkdir(dirname(COMMAND_FILE), { recursive: true });
   // Each file appears whole, and the entry last, so several servers can start at once.
   for (const { path, contents } of outputFiles.toReversed()) {
-    await writeFile(`${path}.${process.pid}`, contents);
-    await rename(`${path}.${process.pid}`, path);
+    const unfinished = `${path}.${randomUUID()}`;
+    await writeFile(unfinished, contents);
+    await rename(unfinished, path);
   }
 }

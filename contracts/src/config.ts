@@ -5,6 +5,5 @@ export const serverConfigSchema = z.object({
   cities: z.array(z.string()),
   onlinePayment: z.boolean(),
   membershipPurchase: z.boolean(),
-  sampleAccountPhone: z.string().optional().describe('Demo mode only'),
 });
 export type ServerConfig = z.output<typeof serverConfigSchema>;
