@@ -183,3 +183,27 @@ test('signed out and offline at 2 am, the emergency call takes two taps', async 
   await button(page, 'Pune, Call Banyan Pet Hospital').click();
   await expect.poll(() => calls).toEqual([(await clinicIn(api, 'Koregaon Park')).phone]);
 });
+
+test('the city and category filters combine, and Directions opens a map at the clinic', async ({
+  page,
+  owner,
+}) => {
+  await owner.addPet();
+  // The link is caught before it leaves the browser.
+  const links: string[] = [];
+  await page.context().route(/^https:/, (route) => {
+    links.push(route.request().url());
+    return route.fulfill({ body: '' });
+  });
+  await page.goto('/clinics');
+  await button(page, 'City').click();
+  await page.getByRole('radio', { name: 'Mumbai' }).click();
+  await expect(rows(page)).toHaveCount(3);
+  await button(page, 'Service').click();
+  await page.getByRole('radio', { name: 'Surgery (all)' }).click();
+  await expect(rows(page)).toHaveCount(2);
+
+  await row(page, 'Gulmohar Pet Hospital').click();
+  await button(page, 'Directions').click();
+  await expect.poll(() => links[0]).toMatch(/19\.0596.+72\.8295/);
+});
