@@ -6,7 +6,7 @@ import { requireKnownClinic } from './reach';
 import type { Backend, Snapshot } from '../common/backend';
 import { bearerDigest } from '../common/bearer';
 import { digestOf, newId, newSecret } from '../common/ids';
-import { idPositionSchema, readCursor, toPage } from '../common/paging';
+import { pageById } from '../common/paging';
 import { notFound, Refusal } from '../common/refusal';
 
 const SUMMARY_COLUMNS = ['id', 'clinicId', 'label', 'createdAt'] as const;
@@ -23,17 +23,12 @@ export async function issueKey(snapshot: Snapshot, { clinicId, label }: NewKey):
   return { ...summary, key };
 }
 
-export async function listKeys({ db }: Snapshot, { cursor, limit }: PageQuery): Promise<Paged<KeySummary>> {
-  const [afterId] = readCursor(cursor, idPositionSchema) ?? [''];
-  const keys = await db
-    .selectFrom('clinicKeys')
-    .select(SUMMARY_COLUMNS)
-    .where('revokedAt', 'is', null)
-    .where('id', '>', afterId)
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return toPage(keys, limit, (key) => [key.id]);
+export function listKeys({ db }: Snapshot, page: PageQuery): Promise<Paged<KeySummary>> {
+  return pageById(
+    db.selectFrom('clinicKeys').select(SUMMARY_COLUMNS).where('revokedAt', 'is', null),
+    page,
+    'oldest first',
+  );
 }
 
 export async function revokeKey({ db, now }: Snapshot, id: string): Promise<void> {

@@ -16,6 +16,7 @@ export interface Backend {
   clock: Clock;
   log: FastifyBaseLogger;
   mode: Mode;
+  dataDir: string;
   providers: Providers;
   subjects: readonly Subject[];
 }

@@ -16,6 +16,14 @@ export interface PaidItem {
   refId: string;
 }
 
+/** What a vaccination record says. */
+export interface Dose {
+  recordId: string;
+  vaccineName: string;
+  date: string;
+  nextDueDate: string | null;
+}
+
 /**
  * How a subject reaches the subjects that depend on it. Reactions run inside the transaction that caused
  * them, under the owner's lock, and one that throws a refusal undoes the whole change.
@@ -26,6 +34,8 @@ export interface Events {
   accountDeleted: { userId: string };
   /** A visit was rescheduled, cancelled, completed or missed. */
   visitChanged: Visit;
+  /** One of a pet's vaccination records was added, changed or removed. `doses` holds all that remain. */
+  dosesChanged: { userId: string; petId: string; doses: Dose[] };
   paymentSettled: PaidItem & { bill: Bill };
   paymentRefunded: PaidItem;
 }

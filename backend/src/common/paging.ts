@@ -1,9 +1,10 @@
-import { idSchema, type Paged } from '@pet-clinic/contracts/common';
+import { idSchema, type Paged, type PageQuery } from '@pet-clinic/contracts/common';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import * as z from 'zod';
 
 import { invalid } from './refusal';
 
-export const idPositionSchema = z.tuple([idSchema]);
+const idPositionSchema = z.tuple([idSchema]);
 
 export const writeCursor = (position: readonly unknown[]): string =>
   Buffer.from(JSON.stringify(position)).toString('base64url');
@@ -30,4 +31,20 @@ export function toPage<Item>(
   const items = rows.slice(0, limit);
   const last = items.at(-1);
   return { items, nextCursor: rows.length > limit && last ? writeCursor(positionOf(last)) : null };
+}
+
+/** Ids grow with time, so they order a list by age. */
+export async function pageById<Tables, Name extends keyof Tables, Item extends { id: string }>(
+  rows: SelectQueryBuilder<Tables, Name, Item>,
+  { cursor, limit }: PageQuery,
+  order: 'oldest first' | 'newest first',
+): Promise<Paged<Item>> {
+  const [lastId] = readCursor(cursor, idPositionSchema) ?? [];
+  const [beyond, direction] = order === 'oldest first' ? (['>', 'asc'] as const) : (['<', 'desc'] as const);
+  const unseen = lastId ? rows.where(sql.ref('id'), beyond, lastId) : rows;
+  const items = await unseen
+    .orderBy(sql.ref('id'), direction)
+    .limit(limit + 1)
+    .execute();
+  return toPage(items as Item[], limit, (item) => [item.id]);
 }

@@ -2,7 +2,7 @@ import type { Paged, PageQuery } from '@pet-clinic/contracts/common';
 import type { Invoice } from '@pet-clinic/contracts/invoices';
 
 import type { Snapshot } from '../common/backend';
-import { idPositionSchema, readCursor, toPage } from '../common/paging';
+import { pageById } from '../common/paging';
 import { notFound } from '../common/refusal';
 
 export function requireInvoice({ db }: Snapshot, userId: string, id: string): Promise<Invoice> {
@@ -13,19 +13,6 @@ export function requireInvoice({ db }: Snapshot, userId: string, id: string): Pr
     .executeTakeFirstOrThrow(() => notFound('invoice'));
 }
 
-export async function listInvoices(
-  { db }: Snapshot,
-  userId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Paged<Invoice>> {
-  const [beforeId] = readCursor(cursor, idPositionSchema) ?? ['~'];
-  const invoices = await db
-    .selectFrom('invoices')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('id', '<', beforeId)
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(invoices, limit, (invoice) => [invoice.id]);
+export function listInvoices({ db }: Snapshot, userId: string, page: PageQuery): Promise<Paged<Invoice>> {
+  return pageById(db.selectFrom('invoices').selectAll().where('userId', '=', userId), page, 'newest first');
 }

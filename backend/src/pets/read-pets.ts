@@ -4,7 +4,7 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import type { Snapshot } from '../common/backend';
 import type { Tables } from '../common/database/tables';
-import { idPositionSchema, readCursor, toPage } from '../common/paging';
+import { pageById } from '../common/paging';
 import { notFound } from '../common/refusal';
 
 function petsOf({ db }: Snapshot, ownerId: string): SelectQueryBuilder<Tables, 'pets', Pet> {
@@ -22,16 +22,6 @@ export function requirePet(snapshot: Snapshot, ownerId: string, petId: string): 
     .executeTakeFirstOrThrow(() => notFound('pet'));
 }
 
-export async function listPets(
-  snapshot: Snapshot,
-  ownerId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Paged<Pet>> {
-  const [afterId] = readCursor(cursor, idPositionSchema) ?? [''];
-  const pets = await petsOf(snapshot, ownerId)
-    .where('id', '>', afterId)
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return toPage(pets, limit, (pet) => [pet.id]);
+export function listPets(snapshot: Snapshot, ownerId: string, page: PageQuery): Promise<Paged<Pet>> {
+  return pageById(petsOf(snapshot, ownerId), page, 'oldest first');
 }

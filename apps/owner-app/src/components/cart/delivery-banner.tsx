@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function DeliveryBanner(): ReactElement | null {
+  return null; // PLACEHOLDER
+}

@@ -1,0 +1,3 @@
+export function useNotificationSync(): void {
+  // PLACEHOLDER
+}

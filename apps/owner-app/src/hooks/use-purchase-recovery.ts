@@ -1,0 +1,3 @@
+export function usePurchaseRecovery(): void {
+  // PLACEHOLDER
+}

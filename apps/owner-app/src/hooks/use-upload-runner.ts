@@ -1,0 +1,3 @@
+export function useUploadRunner(): void {
+  // PLACEHOLDER
+}

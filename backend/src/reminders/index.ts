@@ -1,0 +1,3 @@
+import type { Subject } from '../common/subject';
+
+export const reminders: Subject = { name: 'Reminders' };
