@@ -6,6 +6,7 @@ import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 
 import { createDatabaseAt } from './postgres';
 import { World } from './world';
+import { readSettings } from '../src/application/settings';
 import { type RunningServer, startDemo } from '../src/application/start-demo';
 
 export const TEST_NOW = '2027-03-01T08:00:00+05:30';
@@ -20,7 +21,7 @@ export function useTestServer({ sampleData = false } = {}) {
     const clusterUrl = inject('clusterUrl');
     const databaseUrl = clusterUrl && (await createDatabaseAt(clusterUrl));
     dataDir = await mkdtemp(join(tmpdir(), 'pet-clinic-test-'));
-    running = await startDemo({ port: 0, host: '127.0.0.1', dataDir, databaseUrl, sampleData });
+    running = await startDemo({ ...readSettings({}), port: 0, dataDir, databaseUrl, sampleData });
     world = new World(running.url);
   });
   beforeEach(() => world.setNow(TEST_NOW));

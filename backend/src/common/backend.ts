@@ -11,12 +11,20 @@ export interface Clock {
   now(): Date;
 }
 
+/** The business named on invoices. */
+export interface Seller {
+  name: string;
+  address: string;
+  gstin: string;
+}
+
 export interface Backend {
   db: Database;
   clock: Clock;
   log: FastifyBaseLogger;
   mode: Mode;
   dataDir: string;
+  seller: Seller;
   providers: Providers;
   subjects: readonly Subject[];
 }
