@@ -8,6 +8,7 @@ import { expect, inject, onTestFinished, test, vi } from 'vitest';
 import { bookingScene, listOf, outcome } from '../../testing/booking-scene';
 import { createDatabaseAt } from '../../testing/postgres';
 import { at, clientFor, ok, World } from '../../testing/world';
+import { readSettings } from '../application/settings';
 import { startDemo } from '../application/start-demo';
 import { StandInGateway } from '../demo/gateway';
 
@@ -15,7 +16,7 @@ test('a restart finishes an unrecorded charge and an unsent refund, with no seco
   const clusterUrl = inject('clusterUrl');
   const databaseUrl = clusterUrl && (await createDatabaseAt(clusterUrl));
   const dataDir = await mkdtemp(join(tmpdir(), 'pet-clinic-test-'));
-  const start = () => startDemo({ port: 0, host: '127.0.0.1', dataDir, databaseUrl, sampleData: false });
+  const start = () => startDemo({ ...readSettings({}), port: 0, dataDir, databaseUrl, sampleData: false });
   let running = await start();
   onTestFinished(async () => {
     vi.restoreAllMocks();
