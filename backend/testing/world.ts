@@ -99,6 +99,18 @@ export class World {
     return this.create('services', { name: 'Test Bath', category: 'grooming', ...terms, ...fields });
   }
 
+  /** `variant` shapes the one default variant, whose SKU is answered as `sku`. */
+  async product(fields = {}, variant = {}) {
+    const pack = { sku: randomUUID(), label: '1 kg', pricePaise: 45_000, mrpPaise: 1_000_000, stock: 10 };
+    const kind = { name: 'Test Kibble', brand: 'Testbrand', species: ['dog'], category: 'food' };
+    const product = await this.create('products', {
+      ...kind,
+      variants: [{ ...pack, ...variant }],
+      ...fields,
+    });
+    return { ...product, sku: product.variants[0].sku as string };
+  }
+
   slots(clinicId: string, date: string, rows: readonly SlotRow[]) {
     const slots = rows.map(([clock, capacity, durationMin = 30, serviceCategory = 'grooming']) => ({
       start: at(date, clock),

@@ -1,3 +1,6 @@
+import { clinicRoutes, publicRoutes } from './routes';
 import type { Subject } from '../common/subject';
 
-export const catalogue: Subject = { name: 'Catalogue' };
+export { type PushedProduct, putProducts } from './put-products';
+
+export const catalogue: Subject = { name: 'Catalogue', publicRoutes, clinicRoutes };

@@ -1,0 +1,37 @@
+import type { ProductPush, ProductQuery } from '@pet-clinic/contracts/catalogue';
+import { asciiDigits } from '@pet-clinic/contracts/typed-input';
+
+import { digestOf } from '../common/ids';
+
+/** Drops case, Latin accents, apostrophes and invisible characters. Indian vowel signs stay. */
+const fold = (text: string): string =>
+  asciiDigits(text)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]|['‘’\p{Cf}]/gu, '');
+
+/** Words hold only letters, marks, digits and decimal points, so nothing typed can act as query syntax. */
+export function wordsIn(text: string): string[] {
+  const spaced = fold(text).replace(/\b([\d.]+)(kg|g|mg|ml|l)\b/g, '$1 $2');
+  return [...new Set(spaced.match(/\d+\.\d+|[\p{L}\p{M}\p{N}]{1,64}/gu))];
+}
+
+export function wordsOf({ name, brand, category, species, lifeStage, variants }: ProductPush): string[] {
+  return wordsIn(
+    [name, brand, category, lifeStage, ...species, ...variants.map(({ label }) => label)].join(' '),
+  );
+}
+
+type Facets = Pick<ProductQuery, 'brand' | 'category' | 'lifeStage' | 'species'>;
+
+/** Filters are terms too, so one index serves any mix of words and filters. No word starts with #. */
+export function facetTerms({ brand, category, lifeStage, species }: Facets): string[] {
+  return Object.entries({ brand, category, lifeStage, species }).flatMap(([facet, value]) =>
+    value ? [`#${digestOf(`${facet} ${fold(value)}`).slice(0, 11)}`] : [],
+  );
+}
+
+export const termsOf = (product: ProductPush): string[] => [
+  ...wordsOf(product),
+  ...product.species.flatMap((species) => facetTerms({ ...product, species })),
+];
