@@ -34,6 +34,14 @@ export function useTestServer({ sampleData = false } = {}) {
     get world() {
       return world;
     },
+    get backend() {
+      return running.backend;
+    },
+    /** Runs every scheduled job once, at the demo clock's time. */
+    async runJobs() {
+      const { backend } = running;
+      for (const job of backend.subjects.flatMap((subject) => subject.jobs ?? [])) await job.run(backend);
+    },
     get db() {
       return running.backend.db;
     },

@@ -3,6 +3,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { SERVICE_CATEGORIES } from '@pet-clinic/contracts/clinics';
 import { indiaInstant } from '@pet-clinic/contracts/india-time';
 
+import { fileForm, PDF } from './files';
+
 export interface Reply {
   status: number;
   body: any;
@@ -22,9 +24,9 @@ export function clientFor(base: string, token = '') {
     async (path: string, body?: unknown, headers: Record<string, string> = {}): Promise<Reply> => {
       const response = await fetch(base + path, {
         method,
-        body: JSON.stringify(body),
+        body: body instanceof FormData ? body : JSON.stringify(body),
         headers: {
-          ...(body !== undefined && { 'content-type': 'application/json' }),
+          ...(body !== undefined && !(body instanceof FormData) && { 'content-type': 'application/json' }),
           ...(token && { authorization: `Bearer ${token}` }),
           ...headers,
         },
@@ -67,6 +69,19 @@ export class World {
 
   async pet(owner: Client, fields = {}) {
     return ok(await owner.post('/pets', { name: 'Bruno', species: 'dog', ...fields }));
+  }
+
+  /** Answers the key. The client is an owner's or a clinic system's. */
+  async upload(client: Client, bytes: Uint8Array = PDF): Promise<string> {
+    return ok(await client.post('/media', fileForm(bytes))).key;
+  }
+
+  async download(key: string, client: Client = this.api) {
+    const response = await fetch(`${this.url}/api/v1/media/${key}`, {
+      headers: client.token ? { authorization: `Bearer ${client.token}` } : {},
+    });
+    const bytes = Buffer.from(await response.arrayBuffer());
+    return { status: response.status, headers: response.headers, bytes };
   }
 
   async key(clinicId?: string) {

@@ -5,11 +5,13 @@ import { listPets, requirePet } from './read-pets';
 import { newId } from '../common/ids';
 import { invalid, limitReached } from '../common/refusal';
 import type { UnitOfWork } from '../common/unit-of-work';
+import { holdFiles } from '../media';
 
 async function checkSaved(unit: UnitOfWork, ownerId: string, petId: string): Promise<Pet> {
   const pet = await requirePet(unit, ownerId, petId);
   if (pet.dob && pet.dob > indiaDate(unit.now))
     throw invalid({ dob: 'The date of birth cannot be in the future.' });
+  await holdFiles(unit, { type: 'pet', id: petId }, pet.photoKey ? [pet.photoKey] : [], { userId: ownerId });
   await unit.announce('petSaved', pet);
   return pet;
 }
