@@ -1,9 +1,9 @@
 import type { ProductPush } from '@pet-clinic/contracts/catalogue';
 import { sql } from 'kysely';
 
+import { termsOf } from './search-terms';
 import { invalid } from '../common/refusal';
 import { lockName, type UnitOfWork } from '../common/unit-of-work';
-import { termsOf } from './search-terms';
 
 export type PushedProduct = ProductPush & { id: string };
 
