@@ -91,7 +91,7 @@ export const changesQuerySchema = pageQuerySchema.extend({
 });
 
 export const changeSchema = z.object({
-  type: z.enum(['appointment', 'order']),
+  type: z.enum(['appointment', 'order', 'invoice']),
   id: z.string(),
   data: z
     .record(z.string(), z.unknown())
