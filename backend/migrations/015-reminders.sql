@@ -1,0 +1,26 @@
+create table reminders (
+  id id primary key,
+  user_id id not null references users,
+  pet_id id not null references pets,
+  type text not null check (type in ('vaccination', 'checkup', 'grooming', 'custom')),
+  title text not null,
+  due_at timestamptz not null,
+  repeat_days int check (repeat_days > 0),
+  done_at timestamptz,
+  -- The owner changed more than its done toggle.
+  edited boolean not null default false,
+  -- The reminder that finishing this one created. The owner may have deleted it since.
+  next_id id,
+  -- Made by a completed visit.
+  is_aftercare boolean not null default false,
+  visit_id id unique references appointments,
+  record_id id unique,
+  -- What the record said when last followed, to tell its own changes from those of other records.
+  record_vaccine text,
+  record_due_date date,
+  deleted_at timestamptz
+);
+create index on reminders (pet_id, due_at, id);
+create index on reminders (user_id, done_at);
+create index on reminders (pet_id, done_at, id) where deleted_at is null;
+create unique index on reminders (pet_id, type) where is_aftercare and done_at is null and deleted_at is null;

@@ -1,0 +1,17 @@
+import type { NewReminder, Reminder } from '@pet-clinic/contracts/reminders';
+
+import { requirePet } from '../pets';
+import { presentReminder } from './read-reminders';
+import { insertReminder, requireRoomForReminder } from './write-reminder';
+import type { UnitOfWork } from '../common/unit-of-work';
+
+export async function addReminder(
+  unit: UnitOfWork,
+  userId: string,
+  petId: string,
+  details: NewReminder & { visitId?: string },
+): Promise<Reminder> {
+  await requirePet(unit, userId, petId);
+  await requireRoomForReminder(unit, petId);
+  return presentReminder(await insertReminder(unit, { ...details, userId, petId }));
+}
