@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { refusalOf } from '../../testing/diary-scene';
 import { TEST_NOW, useTestServer } from '../../testing/test-server';
@@ -85,6 +85,16 @@ describe('codes', () => {
     await after(900);
     expect((await ask(phone)).status).toBe(200);
   });
+
+  it('that could not be sent do not work, and do not count against the limits', async () => {
+    const phone = '9876500006';
+    const send = vi.spyOn(server.backend.providers.codeSender, 'send').mockRejectedValue(new Error('No SMS'));
+    for (let tries = 0; tries < 6; tries++) expect(refusalOf(await ask(phone))).toBe('503 code_not_sent');
+    const [, unsent] = send.mock.lastCall!;
+    send.mockRestore();
+    expect(refusalOf(await verify(phone, unsent))).toBe('422 wrong_code');
+    expect((await signIn(phone)).user.phone).toBe(`+91${phone}`);
+  });
 });
 
 describe('tokens', () => {
@@ -114,5 +124,31 @@ describe('tokens', () => {
     const again = await signInAfter(90);
     expect(again.user.id).not.toBe(owner.user.id);
     expect(ok(await as(again.token).get('/pets')).items).toEqual([]);
+  });
+});
+
+describe('the clean-up jobs', () => {
+  it('forget a phone after a day, a request key after 30 days and an idle token after 90', async () => {
+    const { db, world } = server;
+    const owner = await world.owner();
+    ok(await owner.post('/pets', { name: 'Bruno', species: 'dog' }, { 'idempotency-key': 'bruno' }));
+    const rowsLeftAfter = async (seconds: number) => {
+      await after(seconds);
+      await server.runJobs();
+      const rows = await Promise.all([
+        db.selectFrom('signInAttempts').select('phone').where('phone', '=', owner.phone).execute(),
+        db.selectFrom('idempotencyKeys').select('key').where('userId', '=', owner.user.id).execute(),
+        db.selectFrom('sessions').select('userId').where('userId', '=', owner.user.id).execute(),
+      ]);
+      return rows.flat().length;
+    };
+    for (const [days, left] of [
+      [1, 2],
+      [30, 1],
+      [90, 0],
+    ] as const) {
+      expect(await rowsLeftAfter(days * DAY_SECONDS)).toBe(left + 1);
+      expect(await rowsLeftAfter(days * DAY_SECONDS + 1)).toBe(left);
+    }
   });
 });
