@@ -17,7 +17,9 @@ create table memberships (
   starts_on date not null,
   ends_on date not null,
   cancelled boolean not null default false,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  -- The app store's name for the purchase, which is how a receipt redeems once.
+  transaction_id text unique
 );
 create index on memberships (user_id, ends_on);
 

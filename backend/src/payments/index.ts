@@ -3,6 +3,7 @@ import { ownerRoutes } from './routes';
 import type { Subject } from '../common/subject';
 
 export { notPayable, type Payable, requireGateway } from './payable';
+export { recordStorePayment } from './record-store-payment';
 export { refundItem } from './refund';
 
 export const payments: Subject = { name: 'Payments', ownerRoutes, jobs: [repairPayments] };
