@@ -8,6 +8,7 @@ import {
   type LocationAccess,
   readLocationAccess,
 } from '@/device/location';
+import { ON_DEVICE } from '@/services/api/query-client';
 
 export interface Whereabouts {
   state: Exclude<LocationAccess, 'granted'> | 'checking' | 'locating' | 'noFix' | 'located';
@@ -16,8 +17,6 @@ export interface Whereabouts {
   locate: () => Promise<void>;
 }
 
-// These read the device, so they run offline, and again on returning from the phone's settings.
-const ON_DEVICE = { networkMode: 'always', retry: false, staleTime: 0, refetchOnWindowFocus: true } as const;
 const ACCESS_KEY = ['location', 'access'];
 
 /** Where the phone is. The last known fix stands in until a fresh one comes; neither is stored or sent. */

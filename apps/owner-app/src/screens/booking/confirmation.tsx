@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/foundation/screen';
+import { VisitReminderSwitch } from '@/components/reminders/visit-reminder-switch';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -49,6 +50,7 @@ export function Confirmation({ visit }: { visit: Visit }): ReactElement {
         )}
       </Card>
       <VisitSummary visit={visit} />
+      <VisitReminderSwitch visitId={visit.id} />
       <ChangeDeadline start={visit.start} />
     </Screen>
   );

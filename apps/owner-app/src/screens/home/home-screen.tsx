@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DueReminders } from './due-reminders';
 import { NextVisitCard } from './next-visit-card';
 import { PetSwitcher } from './pet-switcher';
 import { Shortcuts } from './shortcuts';
@@ -69,6 +70,7 @@ export function OwnerHomeScreen(): ReactElement {
       )}
       <Shortcuts petId={pet?.id} />
       <EmergencyButton />
+      <DueReminders pets={pet ? [pet] : pets} />
       {pets.length > 0 && (
         <>
           <SectionTitle title={t('home.yourPets')} />

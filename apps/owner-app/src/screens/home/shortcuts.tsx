@@ -19,24 +19,32 @@ export function Shortcuts({ petId }: { petId: string | undefined }): ReactElemen
   const { t } = useTranslation();
   const isOnline = useOnline();
   const forPet = petId ? { petId } : {};
+  const tiles = [
+    ...BOOKINGS.map(({ word, category }) => ({
+      word,
+      icon: category,
+      tint: CATEGORY_TINTS[category],
+      disabled: !isOnline,
+      open: () => router.push({ pathname: '/book', params: { category, ...forPet } }),
+    })),
+    { word: 'shop', icon: 'shop', tint: 'success', disabled: false, open: () => router.navigate('/shop') },
+    {
+      word: 'records',
+      icon: 'records',
+      tint: 'neutral',
+      disabled: false,
+      open: () => router.push({ pathname: '/records', params: forPet }),
+    },
+  ] as const;
 
   return (
     <View style={styles.grid}>
-      {BOOKINGS.map(({ word, category }) => (
-        <Card
-          key={word}
-          label={t(`home.${word}`)}
-          disabled={!isOnline}
-          onPress={() => router.push({ pathname: '/book', params: { category, ...forPet } })}
-          style={styles.tile}
-        >
-          <RoundIcon name={category} tint={CATEGORY_TINTS[category]} size={48} />
-          <View>
-            <Text variant="strong">{t(`home.${word}`)}</Text>
-            <Text variant="small" color="muted">
-              {t(`home.${word}Hint`)}
-            </Text>
-          </View>
+      {tiles.map(({ word, icon, tint, disabled, open }) => (
+        <Card key={word} label={t(`home.${word}`)} disabled={disabled} onPress={open} style={styles.tile}>
+          <RoundIcon name={icon} tint={tint} size={40} />
+          <Text variant="label" style={styles.label}>
+            {t(`home.${word}`)}
+          </Text>
         </Card>
       ))}
     </View>
@@ -45,5 +53,13 @@ export function Shortcuts({ petId }: { petId: string | undefined }): ReactElemen
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  tile: { flexGrow: 1, flexBasis: '40%' },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+  },
+  label: { flex: 1 },
 });

@@ -15,6 +15,14 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Options for a query that reads the device: it runs offline, and again on returning from the phone's settings. */
+export const ON_DEVICE = {
+  networkMode: 'always',
+  retry: false,
+  staleTime: 0,
+  refetchOnWindowFocus: true,
+} as const;
+
 /** Marks everything under these query keys as stale, and reloads what is on screen. */
 export async function refreshQueries(...keys: (readonly unknown[])[]): Promise<void> {
   await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
