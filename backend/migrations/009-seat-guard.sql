@@ -62,11 +62,15 @@ begin
   perform count_seats(freed, -1), count_seats(claimed, 1);
   if claimed.clinic_id is null then return; end if;
 
+  -- Not through `claims`: a plan made while the diary is empty would walk that view's clinic indexes whole.
   select span.*, (
-    select count(*) > 1 from claims other
+    select count(*) > 1 from (
+      select user_id, pet_id, starts_at, ends_at from appointments
+      where case status when 'pending_payment' then hold_until > claimed.changed_at else status = 'confirmed' end
+      union all
+      select user_id, pet_id, starts_at, ends_at from desk_bookings) other
     where other.user_id = claimed.user_id and other.pet_id = claimed.pet_id
-      and touches(other.starts_at, other.ends_at, claimed.starts_at, claimed.ends_at)
-      and (other.hold_until is null or other.hold_until > claimed.changed_at)) as is_pet_busy
+      and touches(other.starts_at, other.ends_at, claimed.starts_at, claimed.ends_at)) as is_pet_busy
   into fit
   from span_fit(claimed.clinic_id, claimed.category, claimed.starts_at, claimed.ends_at, claimed.changed_at) span;
 
@@ -107,6 +111,19 @@ begin
   end if;
   return null;
 end $$;
+
+-- A server whose clock lags must not make a claim look older than the hold that it replaced.
+create function keep_latest_change() returns trigger language plpgsql as $$
+begin
+  new.changed_at := greatest(new.changed_at, old.changed_at);
+  return new;
+end $$;
+
+-- Triggers fire in the order of their names, and the checks on a visit read the time that this one sets.
+create trigger advance_change_time before update on appointments
+  for each row when ((new.clinic_id, new.starts_at) = (old.clinic_id, old.starts_at)) execute function keep_latest_change();
+create trigger advance_change_time before update on desk_bookings
+  for each row execute function keep_latest_change();
 
 create trigger guard_seats after insert or update or delete on appointments
   for each row execute function guard_seats();

@@ -14,8 +14,9 @@ import type { Snapshot } from '../common/backend';
 
 export async function slotsOfDay({ db, now }: Snapshot, query: SlotsQuery): Promise<Slot[]> {
   const { clinicId, category, date, serviceItemId, movingId } = query;
-  const slots = sql<Slot>`select * from day_slots(${clinicId}, ${category}, ${date}, ${serviceItemId}, ${movingId}, ${now})`;
-  return (await slots.execute(db)).rows;
+  const day = sql<{ slots: Slot[] }>`
+    select day_slots(${clinicId}, ${category}, ${date}, ${serviceItemId}, ${movingId}, ${now}) as slots`;
+  return (await day.execute(db)).rows[0]?.slots ?? [];
 }
 
 export async function daysWithRoom({ db, now }: Snapshot, query: DaysQuery): Promise<DayRoom[]> {

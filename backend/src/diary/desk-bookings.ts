@@ -1,6 +1,5 @@
 import type { DeskBooking, DeskBookingPush } from '@pet-clinic/contracts/clinic-system';
 import { epochMs, MINUTE_MS } from '@pet-clinic/contracts/india-time';
-import { sql } from 'kysely';
 
 import { type Reach, requireClinic, requirePetInReach } from '../clinic-system';
 import { lockOwner, type UnitOfWork } from '../common/unit-of-work';
@@ -33,11 +32,7 @@ export async function putDeskBooking(
   await unit.db
     .insertInto('deskBookings')
     .values({ clinicId, externalId, ...booking })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['clinicId', 'externalId'])
-        .doUpdateSet({ ...booking, changedAt: sql`greatest(desk_bookings.changed_at, excluded.changed_at)` }),
-    )
+    .onConflict((conflict) => conflict.columns(['clinicId', 'externalId']).doUpdateSet(booking))
     .execute();
   return { clinicId, externalId, serviceCategory, start, end, petId };
 }

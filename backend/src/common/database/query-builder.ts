@@ -9,10 +9,7 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 types.setTypeParser(builtins.DATE, String);
-// A slot list is mostly whole minutes in UTC, and rewriting those needs no Date.
-types.setTypeParser(builtins.TIMESTAMPTZ, (text) =>
-  text.endsWith(':00+00') ? `${text.slice(0, 10)}T${text.slice(11, 19)}.000Z` : new Date(text).toISOString(),
-);
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
 
 const MAX_PREPARED_STATEMENTS = 400;
 const statementNames = new Map<string, string>();
