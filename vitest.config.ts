@@ -8,7 +8,15 @@ export default defineConfig({
     hookTimeout: 120_000,
     projects: [
       { extends: true, test: { name: 'contracts', include: ['contracts/**/*.test.ts'] } },
-      { extends: true, test: { name: 'embedded', include: api, isolate: false } },
+      {
+        extends: true,
+        test: {
+          name: 'embedded',
+          include: api,
+          isolate: false,
+          globalSetup: 'backend/testing/with-embedded.ts',
+        },
+      },
       {
         extends: true,
         test: {

@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -21,6 +21,8 @@ export function useTestServer({ sampleData = false } = {}) {
     const clusterUrl = inject('clusterUrl');
     const databaseUrl = clusterUrl && (await createDatabaseAt(clusterUrl));
     dataDir = await mkdtemp(join(tmpdir(), 'pet-clinic-test-'));
+    const emptyDataDir = inject('emptyDataDir');
+    if (emptyDataDir) await cp(emptyDataDir, dataDir, { recursive: true });
     running = await startDemo({ ...readSettings({}), port: 0, dataDir, databaseUrl, sampleData });
     world = new World(running.url);
   });
