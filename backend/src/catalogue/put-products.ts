@@ -1,7 +1,7 @@
 import type { ProductPush } from '@pet-clinic/contracts/catalogue';
 import { sql } from 'kysely';
 
-import { termsOf } from './search-terms';
+import { termsOf, wordsOf } from './search-terms';
 import { invalid } from '../common/refusal';
 import { lockName, type UnitOfWork } from '../common/unit-of-work';
 
@@ -65,4 +65,5 @@ export async function putProducts(unit: UnitOfWork, products: PushedProduct[]): 
   await lockName(unit, 'catalogue');
   await saveProducts(unit, products);
   await saveVariants(unit, products);
+  await sql`select learn_words(${[...new Set(products.flatMap(wordsOf))]})`.execute(unit.db);
 }

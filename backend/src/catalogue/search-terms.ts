@@ -25,7 +25,7 @@ export function wordsOf({ name, brand, category, species, lifeStage, variants }:
 type Facets = Pick<ProductQuery, 'brand' | 'category' | 'lifeStage' | 'species'>;
 
 /** Filters are terms too, so one index serves any mix of words and filters. No word starts with #. */
-export function facetTerms({ brand, category, lifeStage, species }: Facets): string[] {
+function facetTerms({ brand, category, lifeStage, species }: Facets): string[] {
   return Object.entries({ brand, category, lifeStage, species }).flatMap(([facet, value]) =>
     value ? [`#${digestOf(`${facet} ${fold(value)}`).slice(0, 11)}`] : [],
   );
@@ -35,3 +35,13 @@ export const termsOf = (product: ProductPush): string[] => [
   ...wordsOf(product),
   ...product.species.flatMap((species) => facetTerms({ ...product, species })),
 ];
+
+export const term = (word: string): string => `'${word}'`;
+export const anyOf = (queries: string[]): string => `(${queries.join(' | ')})`;
+export const allOf = (queries: string[]): string => `(${queries.join(' & ')})`;
+
+/** The tsquery for a product that meets all these, or null when there is nothing to meet. */
+export function matching(facets: Facets, search?: string): string | null {
+  const parts = [...facetTerms(facets).map(term), ...(search ? [search] : [])];
+  return parts.length > 0 ? allOf(parts) : null;
+}
