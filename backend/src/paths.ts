@@ -5,3 +5,4 @@ const besideSource = (path: string): string => fileURLToPath(new URL(`../${path}
 
 export const MIGRATIONS_DIR = besideSource('migrations');
 export const WEB_BUILD_DIR = besideSource('../apps/owner-app/dist');
+export const SAMPLE_PICTURES_DIR = besideSource('sample-pictures');
