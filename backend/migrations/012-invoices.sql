@@ -20,13 +20,22 @@ create table invoices (
   id id primary key,
   number text not null unique,
   user_id id not null references users,
+  billed_to text,
   source_type text not null check (source_type in ('visit', 'order', 'membership')),
   source_id id not null,
+  -- These three are set on an invoice that a clinic pushed.
+  clinic_id id references clinics,
+  clinic_name text,
+  external_id id,
   lines jsonb not null,
   total_paise bigint not null check (total_paise >= 0),
-  status text not null check (status in ('unpaid', 'paid', 'refunded')),
+  status text not null check (status in ('unpaid', 'paid', 'refunded', 'void')),
+  paid_via text check (paid_via in ('app', 'counter')),
   issued_at timestamptz not null,
   pdf_key id,
-  unique (source_type, source_id)
+  unique (clinic_id, external_id),
+  check ((clinic_id is null) = (external_id is null))
 );
+-- An item bought in the app has one invoice. A clinic may add its own for the extras of the same visit.
+create unique index invoices_one_per_purchase on invoices (source_type, source_id) where clinic_id is null;
 create index on invoices (user_id, id);

@@ -1,5 +1,15 @@
+import { readInvoiceChanges, settleInvoice } from './pay-invoice';
 import { reactions } from './reactions';
-import { ownerRoutes } from './routes';
+import { clinicRoutes, ownerRoutes } from './routes';
 import type { Subject } from '../common/subject';
 
-export const invoices: Subject = { name: 'Invoices', ownerRoutes, reactions };
+export { issueInvoice } from './issue-invoice';
+
+export const invoices: Subject = {
+  name: 'Invoices',
+  ownerRoutes,
+  clinicRoutes,
+  reactions,
+  payables: { invoice: settleInvoice },
+  changeReaders: { invoice: readInvoiceChanges },
+};

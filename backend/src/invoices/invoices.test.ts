@@ -25,6 +25,12 @@ test('a paid visit has one invoice, which only its owner can read, and the list 
     totalPaise: 100_000,
     status: 'paid',
     issuedAt: new Date(TEST_NOW).toISOString(),
+    billedTo: null,
+    clinicId: null,
+    clinicName: null,
+    externalId: null,
+    paidVia: 'app',
+    paymentState: 'none',
     pdfKey: null,
   });
   expect(ok(await owner.get(`/invoices/${invoice.id}`))).toEqual(invoice);

@@ -1,9 +1,8 @@
-import type { Invoice, InvoiceLine } from '@pet-clinic/contracts/invoices';
+import type { Invoice } from '@pet-clinic/contracts/invoices';
 import type { PaymentPurpose } from '@pet-clinic/contracts/payments';
-import { sql } from 'kysely';
 
-import type { Bill } from '../common/events';
-import { newId } from '../common/ids';
+import { adjustmentsOf } from './adjustments';
+import { issueInvoice } from './issue-invoice';
 import type { Reactions } from '../common/unit-of-work';
 
 /** Paying an invoice makes no second one, so that purpose has no source. */
@@ -13,32 +12,12 @@ const SOURCE_TYPES: Partial<Record<PaymentPurpose, Invoice['sourceType']>> = {
   membership: 'membership',
 };
 
-function linesOf({ lines, discountPaise, deliveryPaise }: Bill): InvoiceLine[] {
-  const adjustments = [
-    { desc: 'Member discount', qty: 1, amountPaise: -discountPaise },
-    { desc: 'Delivery', qty: 1, amountPaise: deliveryPaise },
-  ];
-  return [...lines, ...adjustments.filter((line) => line.amountPaise !== 0)];
-}
-
 export const reactions: Reactions = {
-  async paymentSettled({ db, now }, { userId, purpose, refId, bill }) {
+  async paymentSettled(unit, { userId, purpose, refId, bill }) {
     const sourceType = SOURCE_TYPES[purpose];
     if (!sourceType) return;
-    await db
-      .insertInto('invoices')
-      .values({
-        id: newId(),
-        number: sql`next_invoice_number(${now})`,
-        userId,
-        sourceType,
-        sourceId: refId,
-        lines: JSON.stringify(linesOf(bill)),
-        totalPaise: bill.totalPaise,
-        status: 'paid',
-        issuedAt: now,
-      })
-      .execute();
+    const lines = [...bill.lines, ...adjustmentsOf(bill)];
+    await issueInvoice(unit, { userId, sourceType, sourceId: refId, lines, status: 'paid', paidVia: 'app' });
   },
 
   async paymentRefunded({ db }, { purpose, refId }) {
@@ -48,6 +27,10 @@ export const reactions: Reactions = {
       .updateTable('invoices')
       .set({ status: 'refunded' })
       .where((invoice) => invoice.and({ sourceType, sourceId: refId }))
+      .where('clinicId', 'is', null)
       .execute();
   },
+
+  accountDeleted: ({ db }, { userId }) =>
+    db.updateTable('invoices').set({ billedTo: null }).where('userId', '=', userId).execute(),
 };

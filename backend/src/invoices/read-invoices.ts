@@ -1,18 +1,37 @@
 import type { Paged, PageQuery } from '@pet-clinic/contracts/common';
 import type { Invoice } from '@pet-clinic/contracts/invoices';
+import type { PaymentState } from '@pet-clinic/contracts/payments';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Snapshot } from '../common/backend';
+import type { Tables } from '../common/database/tables';
 import { pageById } from '../common/paging';
 import { notFound } from '../common/refusal';
 
-export function requireInvoice({ db }: Snapshot, userId: string, id: string): Promise<Invoice> {
+export interface ClinicInvoiceKey {
+  clinicId: string;
+  externalId: string;
+}
+
+function invoicesWith(
+  { db }: Snapshot,
+  fields: { userId: string; id?: string } | ClinicInvoiceKey,
+): SelectQueryBuilder<Tables, 'invoices', Invoice> {
   return db
     .selectFrom('invoices')
     .selectAll()
-    .where((invoice) => invoice.and({ id, userId }))
-    .executeTakeFirstOrThrow(() => notFound('invoice'));
+    .select(sql<PaymentState>`payment_state('invoice', id)`.as('paymentState'))
+    .where((invoice) => invoice.and(fields));
 }
 
-export function listInvoices({ db }: Snapshot, userId: string, page: PageQuery): Promise<Paged<Invoice>> {
-  return pageById(db.selectFrom('invoices').selectAll().where('userId', '=', userId), page, 'newest first');
-}
+export const requireInvoice = (snapshot: Snapshot, userId: string, id: string): Promise<Invoice> =>
+  invoicesWith(snapshot, { userId, id }).executeTakeFirstOrThrow(() => notFound('invoice'));
+
+export const listInvoices = (snapshot: Snapshot, userId: string, page: PageQuery): Promise<Paged<Invoice>> =>
+  pageById(invoicesWith(snapshot, { userId }), page, 'newest first');
+
+export const findClinicInvoice = (snapshot: Snapshot, key: ClinicInvoiceKey): Promise<Invoice | undefined> =>
+  invoicesWith(snapshot, key).executeTakeFirst();
+
+export const requireClinicInvoice = (snapshot: Snapshot, key: ClinicInvoiceKey): Promise<Invoice> =>
+  invoicesWith(snapshot, key).executeTakeFirstOrThrow(() => notFound('invoice'));

@@ -4,6 +4,9 @@ import type { Json, Timestamp } from '../common/database/tables';
 
 declare module '../common/database/tables' {
   interface Tables {
-    invoices: Omit<Invoice, 'lines' | 'issuedAt'> & { lines: Json<Invoice['lines']>; issuedAt: Timestamp };
+    invoices: Omit<Invoice, 'lines' | 'issuedAt' | 'paymentState'> & {
+      lines: Json<Invoice['lines']>;
+      issuedAt: Timestamp;
+    };
   }
 }
