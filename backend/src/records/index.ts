@@ -1,3 +1,12 @@
+import { deleteRecordsOfAccount } from './own-records';
+import { clinicRoutes, ownerRoutes } from './routes';
 import type { Subject } from '../common/subject';
 
-export const records: Subject = { name: 'Records' };
+export { putClinicRecord } from './clinic-records';
+
+export const records: Subject = {
+  name: 'Records',
+  ownerRoutes,
+  clinicRoutes,
+  reactions: { accountDeleted: deleteRecordsOfAccount },
+};
