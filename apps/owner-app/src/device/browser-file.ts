@@ -1,0 +1,14 @@
+import type { FileType } from '@pet-clinic/contracts/media';
+
+import type { LocalFile } from './local-file';
+
+/** Its address is a data URL, since the page's content security policy refuses pictures from `blob:` ones. */
+export function browserFile(bytes: BlobPart, contentType: FileType): Promise<LocalFile> {
+  const content = new Blob([bytes], { type: contentType });
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve({ uri: String(reader.result), contentType, content });
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(content);
+  });
+}
