@@ -11,7 +11,7 @@ export const MAX_ORDER_LINES = 50;
 
 /** The steps of a paid order, first to last. */
 export const DELIVERY_STEPS = ['placed', 'packed', 'out_for_delivery', 'delivered'] as const;
-export const ORDER_STATUSES = ['pending_payment', ...DELIVERY_STEPS, 'cancelled'] as const;
+export const ORDER_STAGES = ['pending_payment', ...DELIVERY_STEPS, 'cancelled'] as const;
 
 const QTY_MESSAGE = `The quantity of an item is a whole number from 1 to ${MAX_LINE_QTY}.`;
 
@@ -84,7 +84,7 @@ export const orderSchema = totalsSchema.extend({
   addressId: z.string(),
   address: addressSchema.nullable().describe('As it was when ordered; null once the account is deleted'),
   lines: z.array(orderedLineSchema),
-  status: z.enum(ORDER_STATUSES),
+  status: z.enum(ORDER_STAGES),
   paymentState: z.enum(PAYMENT_STATES),
   promisedBy: instantSchema.describe('An estimate until the order is placed'),
   holdUntil: instantSchema.nullable(),
@@ -94,7 +94,7 @@ export const orderSchema = totalsSchema.extend({
     .string()
     .nullable()
     .describe("hold_expired, owner_cancelled, account_deleted, or the shop's own words"),
-  history: z.array(z.object({ status: z.enum(ORDER_STATUSES), at: instantSchema })),
+  history: z.array(z.object({ status: z.enum(ORDER_STAGES), at: instantSchema })),
   createdAt: instantSchema,
 });
 export type Order = z.output<typeof orderSchema>;

@@ -1,4 +1,4 @@
-import { type Order, ORDER_STATUSES, type OrderProgress } from '@pet-clinic/contracts/orders';
+import { type Order, ORDER_STAGES, type OrderProgress } from '@pet-clinic/contracts/orders';
 
 import { cancelAndRefundOrder } from './cancel-order';
 import { requireOrder } from './read-orders';
@@ -10,7 +10,7 @@ import { withOwnerLock } from '../common/unit-of-work';
 /** Steps may be skipped. Only a payment places an order, and a delivered one is final. */
 function canBecome(from: Order['status'], to: Order['status']): boolean {
   if (from === 'pending_payment') return to === 'cancelled';
-  return from !== 'delivered' && ORDER_STATUSES.indexOf(to) > ORDER_STATUSES.indexOf(from);
+  return from !== 'delivered' && ORDER_STAGES.indexOf(to) > ORDER_STAGES.indexOf(from);
 }
 
 export async function recordProgress(

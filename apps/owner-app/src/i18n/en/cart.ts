@@ -1,1 +1,39 @@
-export const cart = {} as const;
+export const cart = {
+  title: 'Cart',
+  add: 'Add',
+  addNamed: 'Add {{name}} to cart',
+  more: 'One more {{name}}',
+  fewer: 'One less {{name}}',
+  remove: 'Remove {{name}} from cart',
+  soldOut: 'Out of stock',
+  full: 'Cart is full: {{count}} products',
+  view_one: 'View cart · {{count}} item',
+  view_other: 'View cart · {{count}} items',
+  empty: { title: 'Your cart is empty', message: 'Add food, treats or supplies from the shop.' },
+  browse: 'Browse the shop',
+  onlyLeft: 'Only {{count}} left',
+  unserved: {
+    title: 'Delivery not available here',
+    message: 'We do not deliver to {{place}} yet. Use an address in an area that we serve.',
+  },
+  cuts: {
+    title: 'Your cart has changed',
+    removed: '{{name}} is out of stock, so we removed it.',
+    reduced: 'Only {{count}} left of {{name}}, so we lowered the quantity.',
+    dismiss: 'Got it',
+  },
+  deliverTo: 'Deliver to',
+  changeAddress: 'Change address',
+  noAddress: 'Add an address to see when your order will arrive.',
+  toFreeDelivery: 'Add {{amount}} more for free delivery.',
+  unavailable: {
+    title: 'Checkout is unavailable',
+    message: 'Online payment is not available at the moment. Your cart is saved.',
+  },
+  unconfirmed: {
+    title: 'We could not confirm your order',
+    message: 'You have not been charged. Check on it to carry on; it will not be ordered twice.',
+    action: 'Check my order',
+  },
+  checkout: 'Place order',
+} as const;

@@ -1,1 +1,42 @@
-export const orders = {} as const;
+export const orders = {
+  title: 'Orders',
+  one: 'Order',
+  numbered: 'Order {{reference}}',
+  empty: { title: 'No orders yet', message: 'What you order from the shop will show here.' },
+  status: {
+    pending_payment: 'Payment pending',
+    placed: 'Placed',
+    packed: 'Packed',
+    out_for_delivery: 'Out for delivery',
+    delivered: 'Delivered',
+    cancelled: 'Cancelled',
+  },
+  andMore: '{{name}} and {{count}} more',
+  timeline: 'Progress',
+  items: 'Items',
+  each: '{{label}} · {{count}} × {{price}}',
+  promise: {
+    when: '{{day}} by {{time}}',
+    estimate: 'Estimated delivery',
+    promised: 'Promised delivery',
+    nextDay: 'Next-day delivery',
+  },
+  bill: {
+    subtotal: 'Subtotal',
+    savings: 'Membership savings',
+    delivery: 'Delivery',
+    paid: 'Paid online',
+  },
+  byShop: 'The shop cancelled this order',
+  lapsed:
+    'The items were released, as they were not paid for within 10 minutes. You can still pay if they are in stock.',
+  again: 'Add these to cart',
+  cancel: {
+    action: 'Cancel order',
+    title: 'Cancel this order?',
+    unpaid: 'You have not been charged for it.',
+    refund: 'You will get {{amount}} back in full.',
+    confirm: 'Yes, cancel it',
+    keep: 'Keep it',
+  },
+} as const;

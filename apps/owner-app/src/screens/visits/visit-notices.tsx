@@ -1,9 +1,9 @@
-import { rupeeText } from '@pet-clinic/contracts/money';
 import type { Visit } from '@pet-clinic/contracts/visits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HoldCountdown } from '@/components/payments/hold-countdown';
+import { RefundNotice } from '@/components/payments/refund-notice';
 import { Notice } from '@/components/ui/notice';
 import { isExpiredHold } from '@/components/visits/visit-facts';
 
@@ -27,14 +27,7 @@ export function VisitNotices({ visit }: { visit: Visit }): ReactElement {
       {cancelledBy !== 'clinic' && cancelReason === 'pet_deleted' && (
         <Notice tint="neutral" message={t('visits.cancelledBecause.pet_deleted')} />
       )}
-      {(paymentState === 'refunded' || paymentState === 'refund_pending') && (
-        <Notice
-          tint={paymentState === 'refunded' ? 'success' : 'primary'}
-          icon="refund"
-          title={t(`visits.money.${paymentState}`)}
-          message={t(`visits.money.${paymentState}Message`, { amount: rupeeText(visit.amountPaise) })}
-        />
-      )}
+      <RefundNotice state={paymentState} amountPaise={visit.amountPaise} />
     </>
   );
 }

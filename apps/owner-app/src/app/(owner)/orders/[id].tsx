@@ -1,0 +1,1 @@
+export { OrderStatusScreen as default } from '@/screens/orders/order-status-screen';

@@ -1,0 +1,71 @@
+import { rupeeText } from '@pet-clinic/contracts/money';
+import type { NewOrder, ShopQuote } from '@pet-clinic/contracts/orders';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { FailureNotice } from '@/components/ui/failure-notice';
+import { Notice } from '@/components/ui/notice';
+import { useDestination } from '@/hooks/use-destination';
+import { useAddressList } from '@/services/addresses';
+import { failedWith, RequestFailure } from '@/services/api/failure';
+import { type useSendOrder, wantedLines } from '@/services/checkout';
+import { useServerConfig } from '@/services/config';
+
+interface Props {
+  /** Left out until the cart as it now stands has been priced. */
+  quote?: ShopQuote;
+  sending: ReturnType<typeof useSendOrder>;
+  onPay: (order: NewOrder) => void;
+}
+
+/** The next step towards paying, or what stands in its way. */
+export function CheckoutButton({ quote, sending: { error, isPending }, onPay }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { address, unservedPlace } = useDestination();
+  const hasNoAddress = useAddressList().data?.length === 0;
+
+  if (useServerConfig().data?.onlinePayment === false) {
+    return (
+      <Notice tint="warning" title={t('cart.unavailable.title')} message={t('cart.unavailable.message')} />
+    );
+  }
+  if (hasNoAddress) {
+    return (
+      <Button
+        label={t('addresses.add')}
+        needsNetwork
+        onPress={() => router.push('/addresses/new?for=cart')}
+      />
+    );
+  }
+
+  // The cart's own notices explain the first two, and a changed total matters only while it is the total.
+  const isExplained =
+    failedWith(error, 'out_of_stock', 'pincode_not_served') ||
+    (failedWith(error, 'total_changed') &&
+      error instanceof RequestFailure &&
+      error.problem?.totalPaise !== quote?.totalPaise);
+  const order = quote &&
+    address &&
+    !unservedPlace && {
+      addressId: address.id,
+      lines: wantedLines(quote.lines),
+      expectedTotalPaise: quote.totalPaise,
+    };
+  return (
+    <>
+      {!isExplained && <FailureNotice error={error} />}
+      <Button
+        label={
+          quote?.totalPaise ? t('payments.pay', { amount: rupeeText(quote.totalPaise) }) : t('cart.checkout')
+        }
+        busy={isPending}
+        disabled={!order}
+        needsNetwork
+        onPress={() => order && onPay(order)}
+      />
+    </>
+  );
+}
