@@ -1,3 +1,11 @@
+import { useEffect } from 'react';
+
+import { useOnline } from './use-online';
+import { keepOfflineCopy } from '@/services/offline-copy';
+import { usePetList } from '@/services/pets';
+
 export function useOfflineCopy(): void {
-  // PLACEHOLDER
+  const isOnline = useOnline();
+  const petCount = usePetList().data?.length;
+  useEffect(() => (isOnline && petCount !== undefined ? keepOfflineCopy() : undefined), [isOnline, petCount]);
 }

@@ -27,7 +27,8 @@ export const visitListQuery = (when: VisitPeriod | undefined, petId?: string): P
     queryKey: [...LISTS_KEY, { when, petId }],
     path: '/appointments',
     params: { when, petId },
-    meta: SAVED_FOR_ACCOUNT,
+    // Only the account's two lists are kept fresh on the device, and any other copy would fall behind them.
+    meta: petId ? undefined : SAVED_FOR_ACCOUNT,
   });
 
 const loadedVisits = (when: VisitPeriod): Visit[] =>
@@ -69,7 +70,6 @@ export function useVisit(id: string): UseQueryResult<Visit> {
     queryFn: () => api.get<Visit>(`/appointments/${encodeURIComponent(id)}`),
     initialData: () => listedVisit(id),
     staleTime: 0,
-    meta: SAVED_FOR_ACCOUNT,
   });
 }
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@pet-clinic/contracts/india-time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import type { Query } from '@tanstack/react-query';
+import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
+import type { InfiniteData, Query } from '@tanstack/react-query';
 
 import { queryClient } from './query-client';
 import { currentCredentials, onSignOut } from '@/context/session';
@@ -10,6 +10,9 @@ import { currentCredentials, onSignOut } from '@/context/session';
 export const SAVED_FOR_ACCOUNT = { saved: 'account' } as const;
 /** As a query's `meta`: keeps its data on the device for everyone, signed in or not. */
 export const SAVED_FOR_ALL = { saved: 'public' } as const;
+
+// Android cannot read back a value of more than about 2 MB, which a list scrolled far enough would reach.
+export const MAX_SAVED_PAGES = 5;
 
 const PUBLIC_SHELF = 'saved:public:';
 const accountShelf = (accountId: string): string => `saved:account:${accountId}:`;
@@ -28,6 +31,13 @@ async function keysOn(shelf: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(shelf));
 }
 
+function withFirstPages(saved: PersistedQuery): PersistedQuery {
+  const { pages, pageParams } = (saved.state.data ?? {}) as Partial<InfiniteData<unknown>>;
+  if (!pages || !pageParams) return saved;
+  const data = { pages: pages.slice(0, MAX_SAVED_PAGES), pageParams: pageParams.slice(0, MAX_SAVED_PAGES) };
+  return { ...saved, state: { ...saved.state, data } };
+}
+
 function persisterFor(shelf: string): ReturnType<typeof experimental_createQueryPersister<string>> {
   const entries = async (): Promise<[string, string][]> =>
     (await AsyncStorage.multiGet(await keysOn(shelf))).map(([key, value]) => [key, value ?? '']);
@@ -35,6 +45,7 @@ function persisterFor(shelf: string): ReturnType<typeof experimental_createQuery
   return experimental_createQueryPersister({
     prefix: shelf,
     maxAge: 365 * DAY_MS,
+    serialize: (saved) => JSON.stringify(withFirstPages(saved)),
     storage: { getItem, setItem, removeItem, entries },
   });
 }
