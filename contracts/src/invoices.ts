@@ -43,9 +43,6 @@ export type Invoice = z.output<typeof invoiceSchema>;
 export const sumOfLines = (lines: readonly InvoiceLine[]): number =>
   lines.reduce((sum, line) => sum + line.amountPaise, 0);
 
-export const invoiceFileName = ({ number }: Pick<Invoice, 'number'>): string =>
-  `invoice-${number.replace(/\D/g, '-')}.pdf`;
-
 const pushedLineSchema = z.object({
   desc: requiredLine('A description', 200),
   qty: z.int({ error: QTY_MESSAGE }).min(1, QTY_MESSAGE).max(MAX_QTY, QTY_MESSAGE).default(1),

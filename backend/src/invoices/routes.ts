@@ -1,6 +1,6 @@
 import { externalIdParamsSchema } from '@pet-clinic/contracts/clinic-system';
 import { idParamsSchema, pageOf, pageQuerySchema } from '@pet-clinic/contracts/common';
-import { invoiceFileName, invoicePushSchema, invoiceSchema } from '@pet-clinic/contracts/invoices';
+import { invoicePushSchema, invoiceSchema } from '@pet-clinic/contracts/invoices';
 
 import { requireClinic } from '../clinic-system';
 import { putClinicInvoice } from './put-clinic-invoice';
@@ -38,7 +38,10 @@ export const ownerRoutes: Routes = (api, backend) => {
       const pdf = await drawInvoice(invoice, backend.seller);
       return reply
         .type('application/pdf')
-        .header('content-disposition', `attachment; filename="${invoiceFileName(invoice)}"`)
+        .header(
+          'content-disposition',
+          `attachment; filename="invoice-${invoice.number.replace(/\D/g, '-')}.pdf"`,
+        )
         .send(pdf);
     },
   );

@@ -1,14 +1,25 @@
 import type { Invoice } from '@pet-clinic/contracts/invoices';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryKey,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { api } from './api/client';
 import { itemsOf, pagedQuery, type Pages } from './api/paged-query';
 import { queryClient } from './api/query-client';
 import { SAVED_FOR_ACCOUNT } from './api/saved-queries';
+import { downloadFile } from './downloads';
+import { shareFile } from '@/device/downloads';
+import { translator } from '@/i18n';
 
 export const INVOICES_KEY = ['invoices'] as const;
 
 const invoicePath = (id: string): string => `/invoices/${encodeURIComponent(id)}`;
+const invoiceKey = (id: string): QueryKey => [...INVOICES_KEY, 'one', id];
+const fetchInvoice = (id: string): Promise<Invoice> => api.get(invoicePath(id));
 
 /** For `useInfiniteQuery` and `prefetchInfiniteQuery`. */
 export const invoiceListQuery = pagedQuery<Invoice>({
@@ -25,10 +36,26 @@ function listedInvoice(id: string): Invoice | undefined {
 /** Draws at once from the list, also offline. It keeps no copy of its own, which could be older than the list. */
 export function useInvoice(id: string): UseQueryResult<Invoice> {
   return useQuery({
-    queryKey: [...INVOICES_KEY, 'one', id],
-    queryFn: () => api.get<Invoice>(invoicePath(id)),
+    queryKey: invoiceKey(id),
+    queryFn: () => fetchInvoice(id),
     initialData: () => listedInvoice(id),
     staleTime: 0,
     gcTime: 0,
+  });
+}
+
+export async function reloadInvoice(id: string): Promise<Invoice> {
+  const invoice = await fetchInvoice(id);
+  queryClient.setQueryData(invoiceKey(id), invoice);
+  return invoice;
+}
+
+/** Fetches the PDF each time, as it shows the status of that moment. */
+export function useShareInvoicePdf({ id, number }: Invoice): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: async () => {
+      const pdf = await downloadFile(`${invoicePath(id)}/pdf`, 'application/pdf');
+      await shareFile(pdf, translator.t('invoices.fileTitle', { number }));
+    },
   });
 }
