@@ -46,3 +46,7 @@ export async function signOut(): Promise<void> {
   await api.post('/auth/sign-out', {}, { timeout: REVOKE_TIMEOUT_MS }).catch(() => undefined);
   await endSession();
 }
+
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  return useMutation({ mutationFn: () => api.delete('/me').then(endSession) });
+}
