@@ -5,16 +5,21 @@ import { dirname } from 'node:path';
 import { build } from 'esbuild';
 
 import { inRepository, isUpToDate } from './freshness';
+import manifest from '../package.json' with { type: 'json' };
 
 export const COMMAND_FILE = inRepository('backend/dist/cli.js');
 
 export async function buildBackend(): Promise<void> {
-  if (isUpToDate(COMMAND_FILE, ['backend/src'])) return;
+  if (isUpToDate(COMMAND_FILE, ['backend/src', 'backend/examples'])) return;
   const { outputFiles } = await build({
-    entryPoints: [inRepository('backend/src/application/cli.ts')],
+    entryPoints: {
+      cli: inRepository('backend/src/application/cli.ts'),
+      'example-providers': inRepository('backend/examples/providers.ts'),
+    },
     outdir: dirname(COMMAND_FILE),
     alias: { '@pet-clinic/contracts': inRepository('contracts/src') },
-    packages: 'external',
+    // The rest is bundled, so the libraries behind contracts/ are declared only there.
+    external: Object.keys(manifest.dependencies),
     bundle: true,
     splitting: true,
     format: 'esm',

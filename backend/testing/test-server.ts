@@ -7,7 +7,8 @@ import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { createDatabaseAt } from './postgres';
 import { World } from './world';
 import { readSettings } from '../src/application/settings';
-import { type RunningServer, startDemo } from '../src/application/start-demo';
+import { startDemo } from '../src/application/start-demo';
+import type { RunningServer } from '../src/application/start-server';
 
 export const TEST_NOW = '2027-03-01T08:00:00+05:30';
 

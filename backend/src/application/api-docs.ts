@@ -1,11 +1,10 @@
 import swagger from '@fastify/swagger';
-import swaggerUi from '@fastify/swagger-ui';
 import { API_PREFIX, problemSchema } from '@pet-clinic/contracts/common';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import type { Api } from '../common/subject';
 
-export async function serveApiDocs(app: Api): Promise<void> {
+export async function describeApi(app: Api): Promise<void> {
   const bearer = { type: 'http', scheme: 'bearer' } as const;
   await app.register(swagger, {
     openapi: {
@@ -19,6 +18,5 @@ export async function serveApiDocs(app: Api): Promise<void> {
         schema: { ...schema, response: { ...(schema?.response as object), default: problemSchema } },
       }),
   });
-  await app.register(swaggerUi, { routePrefix: `${API_PREFIX}/docs` });
   app.get(`${API_PREFIX}/openapi.json`, { schema: { hide: true } }, () => app.swagger());
 }

@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { describeRequest } from './log';
 import { invalid, notFound, Refusal } from '../common/refusal';
 
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
@@ -33,7 +34,7 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, details } = asRefusal(error, request);
-  if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  if (status >= 500) request.log.error({ ...describeRequest(request), err: error }, 'A request failed');
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   reply.code(status).send({ ...details, code, message, requestId: request.id });
 }

@@ -1,22 +1,25 @@
 import { randomUUID } from 'node:crypto';
 
-import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
-import staticFiles from '@fastify/static';
-import { SERVER_TIME_HEADER } from '@pet-clinic/contracts/common';
+import { MINUTE_MS } from '@pet-clinic/contracts/india-time';
 import Fastify, { type FastifySerializerCompiler, type onRequestHookHandler } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 
-import { serveApiDocs } from './api-docs';
+import { describeApi } from './api-docs';
 import { replyWithError } from './error-replies';
+import { RequestLog } from './log';
 import { mountSubjects } from './mount-subjects';
+import { servePages } from './pages';
+import { limitRates } from './rate-limits';
+import { addReplyHeaders } from './reply-headers';
+import type { Settings } from './settings';
 import type { Backend } from '../common/backend';
-import { notFound } from '../common/refusal';
 import type { Api } from '../common/subject';
 
-// Expo's development server runs on another port of the same machine.
-const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+export interface HttpExtras {
+  webDir?: string;
+  intercept?: onRequestHookHandler;
+}
 
 /** Parsing drops every field that a reply's schema does not name, and is much faster than zod's encoding. */
 const serializerCompiler: FastifySerializerCompiler<ZodType> =
@@ -34,12 +37,17 @@ function acceptEmptyJson(app: Api): void {
 
 export async function buildHttpServer(
   backend: Backend,
-  intercept: onRequestHookHandler,
-  webDir?: string,
+  settings: Settings,
+  { webDir, intercept }: HttpExtras,
 ): Promise<Api> {
   const app: Api = Fastify({
     loggerInstance: backend.log,
+    logController: new RequestLog(),
+    // Each line names its own request, which is cheaper than a logger for every request.
+    childLoggerFactory: (log) => log,
     genReqId: () => randomUUID(),
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    requestTimeout: 10 * MINUTE_MS,
     frameworkErrors: replyWithError,
     return503OnClosing: false,
   });
@@ -49,27 +57,12 @@ export async function buildHttpServer(
     .setErrorHandler(replyWithError);
   acceptEmptyJson(app);
 
-  await app.register(cors, {
-    origin: LOOPBACK_ORIGIN,
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: [SERVER_TIME_HEADER],
-  });
-  // The demo is served over plain HTTP, also to phones on the same network.
-  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.header(SERVER_TIME_HEADER, backend.clock.now().toISOString());
-    reply.header('x-request-id', request.id).header('cache-control', 'no-store');
-    done();
-  });
-  app.addHook('onRequest', intercept);
+  addReplyHeaders(app, backend, settings.allowedOrigins);
+  const limits = await limitRates(app, backend.mode, settings.rateLimits);
+  if (intercept) app.addHook('onRequest', intercept);
 
-  await serveApiDocs(app);
-  mountSubjects(app, backend);
-  if (webDir) await app.register(staticFiles, { root: webDir, dotfiles: 'ignore' });
-  app.setNotFoundHandler((request, reply) => {
-    const isAppRoute = webDir && request.method === 'GET' && !/^\/(api|_expo|assets)\//.test(request.url);
-    if (!isAppRoute) throw notFound('page');
-    return reply.sendFile('index.html');
-  });
+  await describeApi(app);
+  mountSubjects(app, backend, limits);
+  await app.register(servePages, { webDir });
   return app;
 }

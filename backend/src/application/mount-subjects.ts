@@ -1,6 +1,7 @@
 import { API_PREFIX } from '@pet-clinic/contracts/common';
 import type { FastifyRequest } from 'fastify';
 
+import type { RateLimits } from './rate-limits';
 import { authenticateKey } from '../clinic-system';
 import type { Backend } from '../common/backend';
 import type { Api } from '../common/subject';
@@ -10,7 +11,7 @@ interface Audience {
   routes: 'publicRoutes' | 'ownerRoutes' | 'clinicRoutes';
   prefix: string;
   bodyLimit: number;
-  guard?: { scheme: string; check(backend: Backend, request: FastifyRequest): Promise<void> };
+  guard?: { scheme: keyof RateLimits; check(backend: Backend, request: FastifyRequest): Promise<void> };
 }
 
 const MB = 2 ** 20;
@@ -31,11 +32,14 @@ const AUDIENCES: Audience[] = [
   },
 ];
 
-export function mountSubjects(app: Api, backend: Backend): void {
+export function mountSubjects(app: Api, backend: Backend, limits: RateLimits): void {
   for (const { routes, prefix, bodyLimit, guard } of AUDIENCES) {
     for (const subject of backend.subjects) {
       const mount = async (api: Api): Promise<void> => {
-        if (guard) api.addHook('onRequest', (request) => guard.check(backend, request));
+        if (guard) {
+          api.addHook('onRequest', (request) => guard.check(backend, request));
+          api.addHook('onRequest', limits[guard.scheme]);
+        }
         api.addHook('onRoute', (route) => {
           route.bodyLimit ??= bodyLimit;
           route.schema = {
