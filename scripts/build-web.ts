@@ -28,7 +28,14 @@ export function buildWeb(): void {
   console.log("Building the app's web version. The first time takes about a minute…");
   execSync('npx expo export --platform web', {
     cwd: inRepository('apps/owner-app'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    // This build talks to the server that serves it, whatever address is set for phones.
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_API_URL: '',
+      EXPO_NO_DOTENV: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
     stdio: 'inherit',
   });
   compress(WEB_BUILD);
