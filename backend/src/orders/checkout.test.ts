@@ -183,3 +183,12 @@ test('a server whose clock lags cannot place a lapsed hold beside its replacemen
   expect(outcome(await buyer.pay(lapsed))).toBe('422 out_of_stock');
   expect(await paymentsOf(buyer)).toEqual([]);
 });
+
+test('without a payment gateway no order is made', async () => {
+  const { buyer } = await shopScene(server.world);
+  const { providers } = server.backend;
+  server.backend.providers = { codeSender: providers.codeSender };
+  const reply = await buyer.order().finally(() => (server.backend.providers = providers));
+  expect(outcome(reply)).toBe('422 online_payment_unavailable');
+  expect(await listOf(buyer, '/orders')).toEqual([]);
+});

@@ -7,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/failure-notice';
 import { Notice } from '@/components/ui/notice';
+import { useSavedCart } from '@/context/cart';
 import { useDestination } from '@/hooks/use-destination';
 import { useAddressList } from '@/services/addresses';
-import { failedWith, RequestFailure } from '@/services/api/failure';
+import { RequestFailure } from '@/services/api/failure';
 import { type useSendOrder, wantedLines } from '@/services/checkout';
 import { useServerConfig } from '@/services/config';
 
@@ -24,6 +25,7 @@ interface Props {
 export function CheckoutButton({ quote, sending: { error, isPending }, onPay }: Props): ReactElement {
   const { t } = useTranslation();
   const { address, unservedPlace } = useDestination();
+  const { cuts } = useSavedCart();
   const hasNoAddress = useAddressList().data?.length === 0;
 
   if (useServerConfig().data?.onlinePayment === false) {
@@ -41,12 +43,14 @@ export function CheckoutButton({ quote, sending: { error, isPending }, onPay }: 
     );
   }
 
-  // The cart's own notices explain the first two, and a changed total matters only while it is the total.
-  const isExplained =
-    failedWith(error, 'out_of_stock', 'pincode_not_served') ||
-    (failedWith(error, 'total_changed') &&
-      error instanceof RequestFailure &&
-      error.problem?.totalPaise !== quote?.totalPaise);
+  // A refusal stays beside the button only for as long as the cart still shows its cause.
+  const isOutdated =
+    error instanceof RequestFailure &&
+    {
+      out_of_stock: cuts.length === 0,
+      pincode_not_served: !unservedPlace,
+      total_changed: error.problem?.totalPaise !== quote?.totalPaise,
+    }[error.code];
   const order = quote &&
     address &&
     !unservedPlace && {
@@ -56,7 +60,7 @@ export function CheckoutButton({ quote, sending: { error, isPending }, onPay }: 
     };
   return (
     <>
-      {!isExplained && <FailureNotice error={error} />}
+      {!isOutdated && <FailureNotice error={error} />}
       <Button
         label={
           quote?.totalPaise ? t('payments.pay', { amount: rupeeText(quote.totalPaise) }) : t('cart.checkout')
