@@ -18,10 +18,11 @@ create table products (
 
 -- A page walks the index of its order when matches are common, and reads them from this one when they are rare.
 create index on products using gin (terms) with (fastupdate = off) where not retired;
-create index on products ((-popularity), id) where not retired;
-create index on products (lowest_paise, id) where not retired;
-create index on products ((-lowest_paise), id) where not retired;
-create index on products ((-arrival), id) where not retired;
+-- These carry what a page filters on, so a long run of products that do not match is passed without the table.
+create index on products ((-popularity), id) include (terms, lowest_paise, popularity) where not retired;
+create index on products (lowest_paise, id) include (terms) where not retired;
+create index on products ((-lowest_paise), id) include (terms, lowest_paise) where not retired;
+create index on products ((-arrival), id) include (terms, lowest_paise, arrival) where not retired;
 -- The planner makes that choice from how common each term is, so it is told about many of them.
 alter table products alter terms set statistics 300;
 

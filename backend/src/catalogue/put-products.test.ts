@@ -153,3 +153,15 @@ test('collections keep their order, and show only what is on sale', async () => 
     [],
   ]);
 });
+
+test('a product with every text at its limit, in a wide script, is saved and found', async () => {
+  let letter = 0x4e00;
+  const text = (length: number) =>
+    Array.from({ length }, () => String.fromCodePoint((letter += 17))).join('');
+  const variants = Array.from({ length: 20 }, (_, index) => ({
+    ...pack(`wide-${index}`, 1),
+    label: text(40),
+  }));
+  const { id, brand } = await server.world.product({ name: text(120), brand: text(60), variants });
+  expect(ok(await server.world.api.get(`/products?q=${brand}`)).items).toMatchObject([{ id }]);
+});

@@ -16,10 +16,14 @@ export function wordsIn(text: string): string[] {
   return [...new Set(spaced.match(/\d+\.\d+|[\p{L}\p{M}\p{N}]{1,64}/gu))];
 }
 
+// A product's terms must fit in an index row, in any script.
+const MAX_SEARCHED_CHARACTERS = 400;
+
 export function wordsOf({ name, brand, category, species, lifeStage, variants }: ProductPush): string[] {
-  return wordsIn(
-    [name, brand, category, lifeStage, ...species, ...variants.map(({ label }) => label)].join(' '),
-  );
+  const labels = variants.map(({ label }) => label);
+  const words = wordsIn([name, brand, category, lifeStage, ...species, ...labels].join(' '));
+  let length = 0;
+  return words.filter((word) => (length += word.length + 1) <= MAX_SEARCHED_CHARACTERS);
 }
 
 type Facets = Pick<ProductQuery, 'brand' | 'category' | 'lifeStage' | 'species'>;
