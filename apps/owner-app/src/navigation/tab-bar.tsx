@@ -13,6 +13,7 @@ const TABS = [
   { route: 'index', word: 'home', icon: 'home' },
   { route: 'clinics', word: 'clinics', icon: 'clinic' },
   { route: 'appointments', word: 'appointments', icon: 'calendar' },
+  { route: 'shop', word: 'shop', icon: 'shop' },
   { route: 'account', word: 'account', icon: 'account' },
 ] as const;
 

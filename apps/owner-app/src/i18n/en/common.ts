@@ -31,6 +31,7 @@ export const common = {
     home: 'Home',
     clinics: 'Clinics',
     appointments: 'Appointments',
+    shop: 'Shop',
     account: 'Account',
   },
   species: { dog: 'Dog', cat: 'Cat' },
