@@ -5,5 +5,6 @@ export const serverConfigSchema = z.object({
   cities: z.array(z.string()),
   onlinePayment: z.boolean(),
   membershipPurchase: z.boolean(),
+  sampleAccountPhone: z.string().nullable().describe("The demo's account with sample records"),
 });
 export type ServerConfig = z.output<typeof serverConfigSchema>;

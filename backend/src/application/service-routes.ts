@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { listCities } from '../clinics';
 import { snapshotOf } from '../common/backend';
 import type { Subject } from '../common/subject';
+import { findSampleAccount } from '../demo';
 
 export const service: Subject = {
   name: 'Service',
@@ -31,6 +32,7 @@ export const service: Subject = {
         cities: await listCities(snapshotOf(backend)),
         onlinePayment: backend.providers.paymentGateway !== undefined,
         membershipPurchase: backend.providers.receiptVerifier !== undefined,
+        sampleAccountPhone: await findSampleAccount(backend),
       }),
     );
   },

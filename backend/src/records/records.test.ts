@@ -47,6 +47,10 @@ async function clinicDesk(...patients: { phone: string }[]) {
   return { ...key, clinic, path: `/clinics/${clinic.id}/records/R-1` };
 }
 
+test('a server without sample data names no sample account', async () => {
+  expect(ok(await server.world.api.get('/config')).sampleAccountPhone).toBeNull();
+});
+
 describe("an owner's records", () => {
   test('are added once, edited and deleted with their files', async () => {
     const owner = await ownerWithPet();

@@ -19,6 +19,7 @@ export const signIn = {
   demo: {
     title: 'This is a demo',
     anyNumber: 'Use any Indian mobile number. The clinics and prices are sample data.',
+    sampleAccount: 'Use the sample account, {{phone}}',
     code: 'Demo code: {{code}}',
     noSms: 'The demo sends no SMS.',
     useCode: 'Use this code',

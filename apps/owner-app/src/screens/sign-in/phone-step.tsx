@@ -4,7 +4,7 @@ import { spacedMobile } from '@pet-clinic/contracts/phone';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SentCode } from './code-step';
 import { asksToWait, useWait } from './use-wait';
@@ -31,10 +31,11 @@ const withoutCountry = (phone: string): string => spacedMobile(phone).replace(/^
 
 export function PhoneStep({ sent, onSent, onResume }: Props): ReactElement {
   const { t } = useTranslation();
-  const isDemo = useServerConfig().data?.mode === 'demo';
+  const config = useServerConfig().data;
+  const samplePhone = config?.sampleAccountPhone;
   const request = useRequestCode();
   const wait = useWait();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { phone: withoutCountry(sent?.phone ?? '') },
   });
@@ -84,10 +85,26 @@ export function PhoneStep({ sent, onSent, onResume }: Props): ReactElement {
         onSubmitEditing={() => void send()}
       />
       {!asksToWait(request.error) && <FailureNotice error={request.error} onRetry={send} />}
-      {isDemo && (
-        <Notice tint="neutral" title={t('signIn.demo.title')} message={t('signIn.demo.anyNumber')} />
+      {config?.mode === 'demo' && (
+        <Notice tint="neutral" title={t('signIn.demo.title')} message={t('signIn.demo.anyNumber')}>
+          {samplePhone && (
+            <Button
+              compact
+              variant="outline"
+              label={t('signIn.demo.sampleAccount', { phone: withoutCountry(samplePhone) })}
+              disabled={request.isPending}
+              style={styles.sample}
+              onPress={() => {
+                setValue('phone', withoutCountry(samplePhone));
+                void send();
+              }}
+            />
+          )}
+        </Notice>
       )}
       <EmergencyButton />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ sample: { flex: 1 } });
