@@ -55,9 +55,11 @@ test('deleting a pet cancels its visits, unless one is inside the 2 hours', asyn
   await demo.setClock(new Date(epochMs(visit.start) - HOUR_MS));
   await page.goto('/');
   await button(page, "Bruno's profile").click();
+  await page.getByRole('tab', { name: 'Appointments' }).click();
   await expect(button(page, /for Bruno, .*Confirmed$/)).toBeVisible();
   await button(page, 'Edit Bruno').click();
   await button(page, 'Delete pet').click();
+  await expect(shown(page, /visits will be cancelled, and refunded.* Your invoices stay/)).toBeVisible();
   await button(page, 'Delete').click();
   await expect(button(page, 'Call clinic')).toBeVisible();
   await checkScreen(page, 'pet-delete-refused');

@@ -11,6 +11,7 @@ import {
 import { api } from './api/client';
 import { queryClient } from './api/query-client';
 import { refreshAccountData, SAVED_FOR_ACCOUNT } from './api/saved-queries';
+import { type ReadyFile, uploadFile } from './uploads';
 
 export const petsQuery = queryOptions({
   queryKey: ['pets'],
@@ -32,9 +33,12 @@ function changePets(change: (pets: Pet[]) => Pet[]): void {
 }
 
 /** Adds a pet, or changes the one with this id. */
-export function useSavePet(id?: string): UseMutationResult<Pet, Error, NewPet> {
+export function useSavePet(id?: string): UseMutationResult<Pet, Error, NewPet & { photo?: ReadyFile }> {
   return useMutation({
-    mutationFn: (pet) => (id ? api.patch<Pet>(`/pets/${id}`, pet) : api.post<Pet>('/pets', pet)),
+    async mutationFn({ photo, ...details }) {
+      const pet = photo ? { ...details, photoKey: await uploadFile(photo.id, photo) } : details;
+      return id ? api.patch<Pet>(`/pets/${id}`, pet) : api.post<Pet>('/pets', pet);
+    },
     onSuccess: (saved) =>
       changePets((pets) =>
         pets.some((pet) => pet.id === saved.id)

@@ -23,6 +23,19 @@ export const pets = {
     more: 'More details (optional)',
     save: 'Save pet',
   },
+  photo: {
+    label: 'Photo',
+    chosen: 'New photo',
+    current: 'Current photo',
+    remove: 'Remove photo',
+    onlyOne: 'A pet has one photo.',
+  },
+  tabs: {
+    records: 'Records',
+    vaccinations: 'Vaccinations',
+    reminders: 'Reminders',
+    appointments: 'Appointments',
+  },
   sex: { m: 'Male', f: 'Female', unknown: 'Not sure' },
   neutered: 'Neutered',
   weight: '{{kg, number}} kg',
@@ -37,7 +50,8 @@ export const pets = {
   remove: {
     action: 'Delete pet',
     title: 'Delete {{name}}?',
-    message: "{{name}}'s upcoming visits will be cancelled, and refunded if you paid online.",
+    message:
+      "{{name}}'s upcoming visits will be cancelled, and refunded if you paid online. Their records and reminders will no longer be shown. Your invoices stay.",
     keep: 'Keep {{name}}',
   },
 } as const;

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { indiaDate } from '@pet-clinic/contracts/india-time';
 import { type NewPet, newPetSchema, type Pet, SEXES, SPECIES } from '@pet-clinic/contracts/pets';
-import { type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
 import { BREEDS } from './breeds';
+import { PetPhotoField } from './pet-photo-field';
 import { Screen } from '@/components/foundation/screen';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/failure-notice';
@@ -21,6 +22,7 @@ import { serverNow } from '@/context/server-clock';
 import { useNow } from '@/hooks/use-now';
 import { translator } from '@/i18n';
 import { useSavePet } from '@/services/pets';
+import type { ReadyFile } from '@/services/uploads';
 
 const petFormSchema = newPetSchema.refine(({ dob }) => !dob || dob <= indiaDate(serverNow()), {
   path: ['dob'],
@@ -60,6 +62,14 @@ export function PetForm({ title, pet, onSaved, isDiscarding, children }: Props):
     defaultValues: pet ?? BLANK,
   });
   const species = useWatch({ control, name: 'species' }) === 'cat' ? 'cat' : 'dog';
+  const photoKey = useWatch({ control, name: 'photoKey' }) ?? null;
+  const [photo, setPhoto] = useState<ReadyFile>();
+  const isDirty = formState.isDirty || photo !== undefined;
+
+  function changePhoto(chosen?: ReadyFile): void {
+    setPhoto(chosen);
+    setValue('photoKey', null, { shouldDirty: true });
+  }
 
   function dropBreedOfOtherSpecies(chosen: string): void {
     if (BREEDS[chosen === 'cat' ? 'cat' : 'dog'].includes(getValues('breed') ?? '') || chosen === species)
@@ -77,7 +87,7 @@ export function PetForm({ title, pet, onSaved, isDiscarding, children }: Props):
             label={t('pets.form.save')}
             busy={save.isPending}
             needsNetwork
-            onPress={handleSubmit((details) => save.mutate(details, { onSuccess: onSaved }))}
+            onPress={handleSubmit((details) => save.mutate({ ...details, photo }, { onSuccess: onSaved }))}
           />
         </>
       }
@@ -98,6 +108,7 @@ export function PetForm({ title, pet, onSaved, isDiscarding, children }: Props):
         onChoose={dropBreedOfOtherSpecies}
       />
       <SectionTitle title={t('pets.form.more')} />
+      <PetPhotoField pet={{ species, photoKey }} chosen={photo} onChange={changePhoto} />
       <FormPicker
         control={control}
         name="breed"
@@ -127,7 +138,7 @@ export function PetForm({ title, pet, onSaved, isDiscarding, children }: Props):
         )}
       />
       {children}
-      <LeaveGuard when={formState.isDirty && !save.isPending && !save.isSuccess && !isDiscarding} />
+      <LeaveGuard when={isDirty && !save.isPending && !save.isSuccess && !isDiscarding} />
     </Screen>
   );
 }

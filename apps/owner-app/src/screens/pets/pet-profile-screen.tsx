@@ -1,22 +1,34 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { RecordType } from '@pet-clinic/contracts/records';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PetSummary } from './pet-summary';
 import { PetVisits } from './pet-visits';
 import { WithPet } from './with-pet';
 import { Screen } from '@/components/foundation/screen';
+import { RecordTimeline } from '@/components/records/record-timeline';
+import { TypeFilter } from '@/components/records/type-filter';
+import { UploadButton } from '@/components/records/upload-button';
+import { PetReminders } from '@/components/reminders/pet-reminders';
 import { IconButton } from '@/components/ui/icon-button';
-import { SectionTitle } from '@/components/ui/section-title';
+import { SegmentedTabs } from '@/components/ui/segmented-tabs';
+
+const TABS = ['records', 'vaccinations', 'reminders', 'appointments'] as const;
 
 export function PetProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const params = useLocalSearchParams<{ tab?: string }>();
+  const tab = TABS.find((known) => known === params.tab) ?? 'records';
+  const [filter, setFilter] = useState<RecordType>();
+  const type = tab === 'vaccinations' ? 'vaccination' : filter;
+  const showsRecords = tab === 'records' || tab === 'vaccinations';
   return (
     <WithPet>
       {(pet) => (
         <Screen
           title={pet.name}
-          scroll={false}
+          scroll={tab === 'reminders'}
           actions={
             <IconButton
               icon="edit"
@@ -28,11 +40,20 @@ export function PetProfileScreen(): ReactElement {
           pinned={
             <>
               <PetSummary pet={pet} />
-              <SectionTitle title={t('common.tabs.appointments')} />
+              <SegmentedTabs
+                label={t('pets.profile')}
+                options={TABS.map((value) => ({ value, label: t(`pets.tabs.${value}`) }))}
+                value={tab}
+                onChange={(chosen) => router.setParams({ tab: chosen })}
+              />
+              {tab === 'records' && <TypeFilter type={filter} onChange={setFilter} />}
             </>
           }
+          footer={showsRecords && <UploadButton petId={pet.id} type={type} />}
         >
-          <PetVisits petId={pet.id} />
+          {showsRecords && <RecordTimeline key={type} petId={pet.id} type={type} />}
+          {tab === 'reminders' && <PetReminders petId={pet.id} />}
+          {tab === 'appointments' && <PetVisits petId={pet.id} />}
         </Screen>
       )}
     </WithPet>

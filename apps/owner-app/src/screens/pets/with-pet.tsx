@@ -8,10 +8,17 @@ import { QueryFallback } from '@/components/foundation/query-fallback';
 import { Screen } from '@/components/foundation/screen';
 import { usePet } from '@/services/pets';
 
+interface Props {
+  /** In place of the route's `id`. */
+  id?: string;
+  children: (pet: Pet) => ReactElement;
+}
+
 /** Draws a screen about the pet that the route names, once that pet is known. */
-export function WithPet({ children }: { children: (pet: Pet) => ReactElement }): ReactElement {
+export function WithPet({ id, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const query = usePet(useLocalSearchParams<{ id: string }>().id);
+  const params = useLocalSearchParams<{ id: string }>();
+  const query = usePet(id ?? params.id);
   if (query.data) return children(query.data);
   return (
     <Screen title={t('pets.profile')}>

@@ -1,0 +1,1 @@
+export { EditRecordScreen as default } from '@/screens/records/edit-record-screen';

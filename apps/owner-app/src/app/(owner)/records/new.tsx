@@ -1,0 +1,1 @@
+export { NewRecordScreen as default } from '@/screens/records/new-record-screen';
