@@ -9,6 +9,7 @@ import { json } from 'node:stream/consumers';
 import { indiaDate } from '@pet-clinic/contracts/india-time';
 import { afterAll, beforeAll, expect, inject, onTestFinished, test, vi } from 'vitest';
 
+import { describeError } from './log';
 import { readSettings } from './settings';
 import { startLive } from './start-live';
 import { COMMAND_FILE } from '../../../scripts/build-backend';
@@ -17,6 +18,8 @@ import { runCommand, startServerProcess } from '../../testing/server-process';
 import { at, clientFor, ok, World } from '../../testing/world';
 
 const PHONE = '+919812345678';
+const PLAN = { name: 'Care', durationDays: 30, pricePaise: 99_900, discounts: { grooming: 10 } };
+const PURCHASE = { planId: 'care', receipt: 'demo:receipt' };
 const folder = mkdtempSync(join(tmpdir(), 'pet-clinic-live-'));
 const env: Record<string, string> = {
   DATA_DIR: join(folder, 'data'),
@@ -121,6 +124,12 @@ test('with a code sender alone, owners pay at the clinic, and nothing of the dem
     'online_payment_unavailable',
   );
   expect(ok(await owner.get('/appointments?when=upcoming')).items).toEqual([]);
+  const order = { addressId: 'home', lines: [{ sku: (await world.product()).sku, qty: 1 }] };
+  expect((await owner.post('/orders', order)).body.code).toBe('online_payment_unavailable');
+  ok(await world.push('/plans/care', PLAN));
+  expect((await owner.post('/memberships', PURCHASE)).body.code).toBe('membership_unavailable');
+  for (const list of ['/orders', '/memberships', '/payments'])
+    expect(ok(await owner.get(list)).items).toEqual([]);
   const booked = await owner.post('/appointments', { ...visit, payMode: 'clinic' });
   expect(booked.body.status).toBe('confirmed');
   await api.get(`/missing/${PHONE}?q=private-search`);
@@ -138,8 +147,12 @@ test('with a code sender alone, owners pay at the clinic, and nothing of the dem
   expect((await runCommand(env, 'demo')).stderr).toContain('holds live data');
 });
 
-test('only the gateway approves a payment, and a shutdown finishes the one in flight', async () => {
-  const { world, signIn, stop, url } = await serve({ RELAY_PAYMENTS_URL: env.RELAY_CODES_URL });
+test('only the providers approve a payment, refund or receipt, and a shutdown finishes a payment in flight', async () => {
+  const { world, signIn, stop, url } = await serve({
+    RELAY_PAYMENTS_URL: env.RELAY_CODES_URL,
+    RELAY_RECEIPTS_URL: env.RELAY_CODES_URL,
+  });
+  expect(ok(await world.api.get('/config'))).toMatchObject({ onlinePayment: true, membershipPurchase: true });
   const owner = await signIn('+919812345679');
   const hold = ok(
     await owner.post('/appointments', { ...(await bookable(world, owner)), payMode: 'online' }),
@@ -153,6 +166,27 @@ test('only the gateway approves a payment, and a shutdown finishes the one in fl
   answer = () => ({ status: 'failed', providerOrderId: 'p1' });
   expect(ok(await pay()).status).toBe('failed');
   expect(ok(await owner.get(`/appointments/${hold.id}`)).status).toBe('pending_payment');
+
+  const paidVisit = ok(
+    await owner.post('/appointments', { ...(await bookable(world, owner)), payMode: 'online' }),
+  );
+  answer = ({ action }) =>
+    action === 'charge' ? { status: 'success', providerOrderId: 'p3' } : { status: 'refunded' };
+  const { id } = ok(await owner.post('/payments', { purpose: 'appointment', refId: paidVisit.id }));
+  ok(await owner.post(`/appointments/${paidVisit.id}/cancel`));
+  expect(relayed.at(-1)).toMatchObject({ action: 'refund', reference: id, providerOrderId: 'p3' });
+  expect(ok(await owner.get('/payments')).items[0]).toMatchObject({ id, status: 'refunded' });
+
+  ok(await world.push('/plans/care', PLAN));
+  for (const [verdict, status] of [
+    [{}, 503],
+    [{ transactionId: null }, 422],
+    [{ transactionId: 't1' }, 201],
+  ]) {
+    expect(ok(await owner.get('/memberships')).items).toEqual([]);
+    answer = () => verdict;
+    expect((await owner.post('/memberships', PURCHASE)).status).toBe(status);
+  }
 
   let approve: ((outcome: object) => void) | undefined;
   const approval = new Promise((resolve) => (approve = resolve));
@@ -168,4 +202,14 @@ test('only the gateway approves a payment, and a shutdown finishes the one in fl
   approve?.({ status: 'success', providerOrderId: 'p2' });
   expect(ok(await paying)).toMatchObject({ status: 'success', amountPaise: 100_000 });
   expect(await stopped).toBe(0);
+});
+
+test("a provider's error reaches the log without the secrets that it quotes", () => {
+  const cause = new Error('GET https://sms.example/send?key=k3y&text=042817 with Bearer t0ken');
+  const error = Object.assign(new Error('No route to +91 98123-45678', { cause }), {
+    request: { phone: PHONE },
+  });
+  const logged = JSON.stringify(describeError(error));
+  expect(logged).toMatch(/No route to.*sms.example/);
+  expect(logged).not.toMatch(/k3y|042817|t0ken|98123|45678/);
 });

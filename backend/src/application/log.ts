@@ -6,7 +6,7 @@ const CREDENTIAL = /\b(bearer|basic) \S+/gi;
 const CODE_OR_PHONE = /\d(?:[ -]?\d){5,}/g;
 
 /** Database and provider errors can quote a row or a phone number, so only these parts are kept. */
-function describeError(error: Error & { code?: string }): Record<string, unknown> {
+export function describeError(error: Error & { code?: string }): Record<string, unknown> {
   return {
     code: error.code,
     stack: (error.stack ?? String(error))
