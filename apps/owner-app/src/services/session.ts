@@ -5,7 +5,8 @@ import { api } from './api/client';
 import { queryClient } from './api/query-client';
 import { restoreSavedQueries } from './api/saved-queries';
 import { profileQuery } from './profile';
-import { type Credentials, endSession, onSignOut, useSessionStore } from '@/context/session';
+import { discardQueue } from './upload-queue';
+import { type Credentials, endSession, onSignOut, useAccountId, useSessionStore } from '@/context/session';
 import { secretStore } from '@/device/secret-store';
 
 const CREDENTIALS_KEY = 'credentials';
@@ -48,5 +49,12 @@ export async function signOut(): Promise<void> {
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: () => api.delete('/me').then(endSession) });
+  const accountId = useAccountId();
+  return useMutation({
+    async mutationFn() {
+      await api.delete('/me');
+      await endSession();
+      if (accountId) await discardQueue(accountId);
+    },
+  });
 }
