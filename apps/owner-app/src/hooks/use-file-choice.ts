@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { chooseFiles } from '@/device/file-chooser';
 import type { FileSource } from '@/device/local-file';
@@ -35,6 +35,11 @@ async function chooseAndCheck(
   return choice;
 }
 
+const mutationKey = ['file-choice'];
+
+/** A form that is saved meanwhile would leave those files out. */
+export const useIsPreparingFiles = (): boolean => useIsMutating({ mutationKey }) > 0;
+
 export function useFileChoice(rules: FileChoiceRules): UseMutationResult<FileChoice, Error, FileSource> {
-  return useMutation({ mutationFn: (source) => chooseAndCheck(source, rules), gcTime: 0 });
+  return useMutation({ mutationKey, mutationFn: (source) => chooseAndCheck(source, rules), gcTime: 0 });
 }

@@ -1,8 +1,9 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 
-// Sharp enough to zoom into on a phone.
-const PAGE_PIXELS = 1400;
+// Twice what the screen shows leaves room to zoom in.
+const SHARPNESS = 2;
+const MAX_PIXELS = 1600;
 const A4_RATIO = Math.SQRT2;
 
 interface Props {
@@ -13,8 +14,10 @@ interface Props {
 }
 
 async function drawPage(pdf: PDFDocumentProxy, number: number, canvas: HTMLCanvasElement): Promise<void> {
+  const shownWidth = canvas.clientWidth;
   const page = await pdf.getPage(number);
-  const viewport = page.getViewport({ scale: PAGE_PIXELS / page.getViewport({ scale: 1 }).width });
+  const pixels = Math.min(MAX_PIXELS, shownWidth * devicePixelRatio * SHARPNESS);
+  const viewport = page.getViewport({ scale: pixels / page.getViewport({ scale: 1 }).width });
   canvas.width = viewport.width;
   canvas.height = viewport.height;
   await page.render({ canvas, viewport }).promise;

@@ -43,14 +43,17 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
 
   const gesture = Gesture.Simultaneous(
     Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+      'worklet';
       view.set(zoomed(scaleChange, focalX - frame.get().width / 2, focalY - frame.get().height / 2));
     }),
     Gesture.Pan().onChange(({ changeX, changeY }) => {
+      'worklet';
       view.set(zoomed(1, 0, 0, changeX, changeY));
     }),
     Gesture.Tap()
       .numberOfTaps(2)
       .onEnd(({ x, y }) => {
+        'worklet';
         const factor = view.get().zoom > 1 ? 0 : ZOOM_STEP;
         view.set(withTiming(zoomed(factor, x - frame.get().width / 2, y - frame.get().height / 2)));
       }),

@@ -19,6 +19,7 @@ import { LeaveGuard } from '@/components/ui/leave-guard';
 import { SectionTitle } from '@/components/ui/section-title';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { serverNow } from '@/context/server-clock';
+import { useIsPreparingFiles } from '@/hooks/use-file-choice';
 import { useNow } from '@/hooks/use-now';
 import { translator } from '@/i18n';
 import { useSavePet } from '@/services/pets';
@@ -55,6 +56,7 @@ interface Props {
 
 export function PetForm({ title, pet, onSaved, isDiscarding, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const isPreparingFiles = useIsPreparingFiles();
   const now = useNow();
   const save = useSavePet(pet?.id);
   const { control, handleSubmit, getValues, setValue, formState } = useForm<PetFields, unknown, NewPet>({
@@ -85,6 +87,7 @@ export function PetForm({ title, pet, onSaved, isDiscarding, children }: Props):
           <FailureNotice error={save.error} />
           <Button
             label={t('pets.form.save')}
+            disabled={isPreparingFiles}
             busy={save.isPending}
             needsNetwork
             onPress={handleSubmit((details) => save.mutate({ ...details, photo }, { onSuccess: onSaved }))}

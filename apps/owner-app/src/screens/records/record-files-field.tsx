@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/card';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
-import { corner } from '@/design/tokens';
+import { corner, space } from '@/design/tokens';
 import type { ReadyFile } from '@/services/uploads';
 
 // The small print of a photographed A4 page stays readable.
@@ -65,7 +65,11 @@ export function RecordFilesField({ files, onChange }: Props): ReactElement {
 
   return (
     <FieldFrame label={t('records.files.label')} hint={room === 0 ? TOO_MANY_FILES : t('records.files.hint')}>
-      {files.length > 0 && <Card rows>{files.map(row)}</Card>}
+      {files.length > 0 && (
+        <Card rows style={styles.files}>
+          {files.map(row)}
+        </Card>
+      )}
       <FileSources
         sources={['camera', 'gallery', 'files']}
         room={room}
@@ -77,4 +81,7 @@ export function RecordFilesField({ files, onChange }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { width: 40, height: 40, borderRadius: corner.control } });
+const styles = StyleSheet.create({
+  files: { paddingRight: space.xs, marginBottom: space.xs },
+  thumbnail: { width: 40, height: 40, borderRadius: corner.control },
+});

@@ -11,7 +11,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { type RecordFile, RecordFilesField } from './record-files-field';
 import { Screen } from '@/components/foundation/screen';
@@ -23,20 +23,21 @@ import { FormDate } from '@/components/ui/form-date';
 import { FormText } from '@/components/ui/form-text';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { serverNow } from '@/context/server-clock';
+import { useIsPreparingFiles } from '@/hooks/use-file-choice';
 import { useNow } from '@/hooks/use-now';
 import type { RecordChange } from '@/services/records';
 
-const formSchema = recordDetailsSchema
+type RecordFields = z.input<typeof recordDetailsSchema>;
+
+const formSchema = z.preprocess(
   // These two fields are hidden for other types, and must neither be saved nor raise an unseen error.
-  .overwrite((details) =>
-    details.type === 'vaccination' ? details : { ...details, vaccineName: null, nextDueDate: null },
-  )
-  .superRefine((details, context) => {
+  (fields: RecordFields) =>
+    fields.type === 'vaccination' ? fields : { ...fields, vaccineName: null, nextDueDate: null },
+  recordDetailsSchema.superRefine((details, context) => {
     for (const [field, message] of recordDateProblems(details, indiaDate(serverNow())))
       context.addIssue({ code: 'custom', path: [field], message });
-  });
-
-type RecordFields = z.input<typeof formSchema>;
+  }),
+);
 
 interface Props {
   title: string;
@@ -51,6 +52,7 @@ interface Props {
 
 export function RecordForm({ title, subtitle, initial, save, needsNetwork, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const isPreparingFiles = useIsPreparingFiles();
   const today = indiaDate(useNow());
   const [changedFiles, setFiles] = useState<RecordFile[]>();
   const files: RecordFile[] = changedFiles ?? initial.files;
@@ -77,6 +79,7 @@ export function RecordForm({ title, subtitle, initial, save, needsNetwork, child
           <FailureNotice error={save.error} />
           <Button
             label={t('records.form.save')}
+            disabled={isPreparingFiles}
             busy={save.isPending || save.isSuccess}
             needsNetwork={needsNetwork}
             onPress={submit}
