@@ -106,6 +106,7 @@ test('with a code sender alone, owners pay at the clinic, and nothing of the dem
     cities: [],
     onlinePayment: false,
     membershipPurchase: false,
+    sampleAccountPhone: null,
   });
   for (const list of ['/clinics', '/services', '/plans', '/products'])
     expect(ok(await api.get(list)).items).toEqual([]);
