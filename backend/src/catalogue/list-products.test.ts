@@ -21,7 +21,7 @@ async function listAll(query: object): Promise<Product[]> {
 
 describe('search', () => {
   const SHELF = {
-    kibble: { name: 'Chicken & Rice Kibble', brand: 'Tailwell' },
+    kibble: { name: 'Chicken & Rice Kibble', brand: 'Tailwell', lifeStage: 'puppy' },
     gravy: { name: 'Salmon Gravy', brand: 'Crème Bowl', species: ['cat'] },
     wand: { name: 'Catnip Wand', category: 'accessories', popularity: 9 },
     coat: { name: 'Cotton Coat', category: 'accessories' },
@@ -41,6 +41,7 @@ describe('search', () => {
     ['RICE   chicken', 'kibble'],
     ['tailw chi kib', 'kibble'],
     ['२.५kg', 'kibble'],
+    ['chicken and rice for puppies', 'kibble'],
     ['creme', 'gravy'],
     ['brunos toys', 'toy'],
     ['"100%" tug_toy', 'toy'],

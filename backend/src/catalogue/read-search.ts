@@ -4,9 +4,12 @@ import { allOf, anyOf, term } from './search-terms';
 import type { Snapshot } from '../common/backend';
 
 const MAX_LISTED_COMPLETIONS = 24;
+const JOINING_WORDS = ['a', 'and', 'for', 'in', 'my', 'of', 'the', 'with'];
 
 interface Spellings {
   typed: string;
+  /** What was typed and its singular, as far as the catalogue has them. */
+  whole: string[];
   /** The catalogue's words that begin with what was typed, itself included. */
   completions: string[];
   /** The catalogue's words that are one slip away. */
@@ -20,11 +23,15 @@ export interface Reading {
   tiers: string[];
 }
 
-const singularsOf = (word: string): string[] => [word.replace(/e?s$/, ''), word.replace(/s$/, '')];
+const singularOf = (word: string): string => word.replace(/ies$/, 'y').replace(/(?<=x|ch|sh)es$|s$/, '');
 
-function termsFor({ typed, completions, near }: Spellings): { whole: string[]; begun: string[] } {
-  const known = [...completions, ...near];
-  const whole = [...new Set([typed, ...singularsOf(typed)])].filter((word) => known.includes(word));
+/** "Food for dogs" asks for no product with "for" in its name. */
+function withoutJoiningWords(words: string[]): string[] {
+  const telling = words.filter((word) => !JOINING_WORDS.includes(word));
+  return telling.length > 0 ? telling : words;
+}
+
+function termsFor({ typed, whole, completions, near }: Spellings): { whole: string[]; begun: string[] } {
   // Listed words cost less than a prefix, which makes the index gather every match before the first is read.
   const begun =
     completions.length > MAX_LISTED_COMPLETIONS
@@ -58,10 +65,12 @@ export async function readSearch(
   { db }: Snapshot,
   words: string[],
 ): Promise<{ plain: Reading; doubted: Reading }> {
+  const asked = withoutJoiningWords(words);
   const { rows } = await sql<Spellings>`
     select typed, near_words(typed) as near,
+      array(select word from search_words where word in (typed, singular)) as whole,
       array(select word from search_words where word >= typed and word < typed || chr(1114111)
             order by word limit ${sql.lit(MAX_LISTED_COMPLETIONS + 1)}) as completions
-    from unnest(${words}::text[]) typed`.execute(db);
+    from unnest(${asked}::text[], ${asked.map(singularOf)}::text[]) asked (typed, singular)`.execute(db);
   return { plain: asTyped(rows), doubted: withEveryWordDoubted(rows) };
 }
