@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceChip } from './choice-chip';
 import type { ClinicFilters } from './clinic-search';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
+import { ChoiceChip } from '@/components/ui/choice-chip';
 import { SearchBox } from '@/components/ui/search-box';
 import { space } from '@/design/tokens';
 

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChip } from '@/components/clinics/choice-chip';
 import { ClinicList } from '@/components/clinics/clinic-list';
 import { EmergencyButton } from '@/components/clinics/emergency-button';
 import { Screen } from '@/components/foundation/screen';
+import { ChoiceChip } from '@/components/ui/choice-chip';
 import { openBookingStep } from '@/screens/booking/booking-plan';
 import { useServiceItems } from '@/services/clinics';
 import { useLastUsedClinicId } from '@/services/visits';

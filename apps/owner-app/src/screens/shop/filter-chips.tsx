@@ -5,8 +5,8 @@ import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type FilterChange, PRICE_BANDS, type ShopFilters } from './shop-filters';
-import { ChoiceChip } from '@/components/clinics/choice-chip';
 import { Chip } from '@/components/ui/chip';
+import { ChoiceChip } from '@/components/ui/choice-chip';
 import { useBrands } from '@/services/products';
 
 const FILTERS = ['species', 'brand', 'price', 'lifeStage'] as const;

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FilterChips } from './filter-chips';
 import type { FilterChange, ShopFilters } from './shop-filters';
-import { ChoiceChip } from '@/components/clinics/choice-chip';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
+import { ChoiceChip } from '@/components/ui/choice-chip';
 import { SearchBox } from '@/components/ui/search-box';
 
 interface Props {

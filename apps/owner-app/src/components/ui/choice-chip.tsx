@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { Sheet } from '@/components/foundation/sheet';
-import { Chip } from '@/components/ui/chip';
-import { OptionRow } from '@/components/ui/option-row';
+import { Chip } from './chip';
+import { OptionRow } from './option-row';
 import type { GlyphName } from '@/design/icons';
 
 interface Props {
