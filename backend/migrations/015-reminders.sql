@@ -14,11 +14,13 @@ create table reminders (
   -- Made by a completed visit.
   is_aftercare boolean not null default false,
   visit_id id unique references appointments,
-  record_id id unique,
+  record_id id,
   -- What the record said when last followed, to tell its own changes from those of other records.
   record_vaccine text,
   record_due_date date,
-  deleted_at timestamptz
+  deleted_at timestamptz,
+  -- A clinic can move a record to another pet, while the first still has its reminder.
+  unique (record_id, pet_id)
 );
 create index on reminders (pet_id, due_at, id);
 create index on reminders (user_id, done_at);

@@ -120,3 +120,18 @@ test("a clinic's record brings its reminder, once, and takes it away when retrac
   ok(await clinic.delete(`/clinics/${id}/records/r1`));
   expect(await open()).toEqual([]);
 });
+
+test('a record that a clinic filed under the wrong pet takes its reminder to the right one', async () => {
+  const [first, second] = [await scene(), await scene()];
+  const path = `/clinics/${(await server.world.clinic()).id}/records/dose`;
+  const dose = { type: 'vaccination', title: 'Rabies', date: '2027-02-01', nextDueDate: '2028-02-01' };
+  const fileUnder = async ({ pet }: typeof first) =>
+    ok(await server.world.push(path, { ...dose, petId: pet.id }));
+
+  await fileUnder(second);
+  await fileUnder(first);
+  expect([await first.open(), await second.open()]).toEqual([['Rabies 2028-02-01'], []]);
+  ok(await first.owner.delete(`/pets/${first.pet.id}`));
+  await fileUnder(second);
+  expect(await second.open()).toEqual(['Rabies 2028-02-01']);
+});
