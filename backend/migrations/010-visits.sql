@@ -55,12 +55,14 @@ end $$;
 create trigger check_visit before insert or update on appointments for each row execute function check_visit();
 
 -- A clinic hears of a visit once it is confirmed, and of everything that happens to it afterwards.
+-- The owner's notes stay out, so that erasing them erases them everywhere.
 create function publish_visit() returns trigger language plpgsql as $$
 begin
   if (new.status = 'confirmed' or old.status <> 'pending_payment') and new.history is distinct from old.history then
     insert into changes (type, resource_id, clinic_ids, snapshot)
     values ('appointment', new.id,
-      array_remove(array[new.clinic_id::text, nullif(old.clinic_id::text, new.clinic_id::text)], null), to_jsonb(new));
+      array_remove(array[new.clinic_id::text, nullif(old.clinic_id::text, new.clinic_id::text)], null),
+      to_jsonb(new) - 'notes');
   end if;
   return null;
 end $$;

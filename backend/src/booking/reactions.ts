@@ -47,5 +47,12 @@ export const reactions: Reactions = {
       throw new Refusal(422, 'too_late', message, { possibleAt });
     }
     await cancelAll(unit, visits, 'account_deleted');
+    // Owners write names and phone numbers in their notes.
+    await unit.db
+      .updateTable('appointments')
+      .set({ notes: '' })
+      .where('userId', '=', userId)
+      .where('notes', '<>', '')
+      .execute();
   },
 };

@@ -10,9 +10,9 @@ export const readVisitChanges: ChangeReader = async ({ db, now }, changeIds) => 
       json_build_object('id', users.id, 'name', users.name, 'phone', users.phone) as owner,
       json_build_object('id', pets.id, 'name', pets.name, 'species', pets.species, 'breed', pets.breed,
         'sex', pets.sex, 'dob', pets.dob, 'weightKg', pets.weight_kg, 'neutered', pets.neutered) as pet
-    from changes, jsonb_populate_record(null::appointments, snapshot) visit, detail_of(visit) detail, users, pets
-    where changes.id = any (${changeIds}) and users.id = visit.user_id and pets.id = visit.pet_id`.execute(
-    db,
-  );
+    from changes, appointments, jsonb_populate_record(appointments, snapshot) visit, detail_of(visit) detail,
+      users, pets
+    where changes.id = any (${changeIds}) and appointments.id = changes.resource_id
+      and users.id = visit.user_id and pets.id = visit.pet_id`.execute(db);
   return new Map(rows.map(({ changeId, ...visit }) => [changeId, presentVisit(visit, now)]));
 };

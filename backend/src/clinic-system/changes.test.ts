@@ -71,6 +71,21 @@ it('records each outcome once, and refunds a cancellation but not a no-show', as
   expect((await news()).map(({ data }) => data.status)).toEqual(['no_show', 'completed', 'cancelled']);
 });
 
+it("keeps nothing that names an owner, their visit's notes included, once the account is deleted", async () => {
+  const { owner, key, book } = await diaryScene(server.world, SEATS);
+  ok(await owner.patch('/me', { name: 'Asha Rao' }));
+  const notes = `Call Asha on ${owner.phone}`;
+  const { id } = ok(await book('11:00', { notes }));
+  expect(await follow(key)()).toMatchObject([change(id, { notes })]);
+
+  ok(await owner.delete('/me'));
+  const news = await follow(key)();
+  expect(news.map(({ data }) => data.cancelReason)).toEqual([null, 'account_deleted']);
+  const tables = ['changes', 'appointments'] as const;
+  const rows = await Promise.all(tables.map((table) => server.db.selectFrom(table).selectAll().execute()));
+  expect(JSON.stringify([news, rows])).not.toContain('Asha');
+});
+
 it('gives every reader each change once while many owners book', async () => {
   const { world } = server;
   const { clinic, service, key } = await diaryScene(world, SEATS);
