@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
 import { idSchema, pageQuerySchema, paiseSchema } from './common';
-import { SPECIES } from './pets';
-import { choice, clearable, optionalLine, paragraph, requiredLine } from './typed-input';
+import { SPECIES, speciesListSchema } from './pets';
+import { choice, clearable, distinctList, optionalLine, paragraph, requiredLine } from './typed-input';
 
+/** The categories that have a tile in the app. A product may name any other. */
 export const PRODUCT_CATEGORIES = [
   'food',
   'treats',
@@ -30,10 +31,9 @@ const OTHER_SPELLINGS = new Map<string, ProductCategory>([
   ['supply', 'supplies'],
 ]);
 
-const categoryInputSchema = z
-  .string({ error: 'Category is required.' })
-  .overwrite((typed) => OTHER_SPELLINGS.get(typed.trim().toLowerCase()) ?? typed)
-  .pipe(choice('Category', PRODUCT_CATEGORIES));
+const categoryInputSchema = requiredLine('Category', 30)
+  .toLowerCase()
+  .overwrite((typed) => OTHER_SPELLINGS.get(typed) ?? typed);
 
 const lifeStageSchema = requiredLine('Life stage', 30).toLowerCase();
 const brandSchema = requiredLine('Brand', 60);
@@ -72,7 +72,7 @@ export const productSchema = z.object({
   name: z.string(),
   brand: z.string(),
   species: z.array(z.enum(SPECIES)),
-  category: z.enum(PRODUCT_CATEGORIES),
+  category: z.string(),
   lifeStage: z.string().nullable(),
   description: z.string(),
   images: z.array(z.string()).describe('Keys for GET /media/:key, which needs no token for these'),
@@ -96,10 +96,7 @@ const variantPushSchema = z
 export const productPushSchema = z.object({
   name: requiredLine('Name', 120),
   brand: brandSchema,
-  species: z
-    .array(choice('Species', SPECIES))
-    .min(1, 'Name at least one species.')
-    .transform((given) => [...new Set(given)]),
+  species: speciesListSchema,
   category: categoryInputSchema,
   lifeStage: clearable(lifeStageSchema).default(null),
   description: paragraph('Description', 2000).default(''),
@@ -163,10 +160,7 @@ export type Collection = z.output<typeof collectionSchema>;
 export const collectionPushSchema = z.object({
   name: requiredLine('Name', 60),
   description: optionalLine('Description', 160).default(''),
-  productIds: z
-    .array(idSchema)
-    .max(100, 'A collection holds at most 100 products.')
-    .transform((given) => [...new Set(given)]),
+  productIds: distinctList(idSchema, 100, 'A collection holds at most 100 products.'),
   position: z.int32().default(0).describe('Lower comes first'),
   retired: z.boolean().default(false).describe('Hides the collection'),
 });

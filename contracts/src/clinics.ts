@@ -1,10 +1,10 @@
 import * as z from 'zod';
 
-import { dateSchema, paiseSchema, plainDateSchema } from './common';
+import { dateSchema, latitudeSchema, longitudeSchema, paiseSchema, plainDateSchema } from './common';
 import { WEEKDAYS } from './india-time';
-import { DISCOUNT_CATEGORIES } from './money';
-import { SPECIES } from './pets';
-import { asciiDigits, choice, optionalLine, requiredLine } from './typed-input';
+import { DISCOUNT_CATEGORIES, type DiscountCategory } from './money';
+import { SPECIES, speciesListSchema } from './pets';
+import { asciiDigits, choice, clearable, distinctList, optionalLine, requiredLine } from './typed-input';
 
 export const SERVICE_CATEGORIES = [
   'consultation',
@@ -33,7 +33,9 @@ export interface OpeningPeriod {
   closes: string;
 }
 
-const dayHoursSchema = z.array(z.object({ opens: clockSchema, closes: clockSchema })).max(6);
+const dayHoursSchema = z
+  .array(z.object({ opens: clockSchema, closes: clockSchema }))
+  .max(6, 'A day has at most 6 periods.');
 
 export const clinicSchema = z.object({
   id: z.string(),
@@ -56,18 +58,18 @@ export const clinicPushSchema = z.object({
   city: requiredLine('City', 60),
   area: requiredLine('Area', 80),
   address: optionalLine('Address', 240).default(''),
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
   phone: requiredLine('Phone', 30)
     .overwrite((typed) => asciiDigits(typed).replace(/[\s().\p{Pd}]/gu, ''))
     .regex(/^\+?\d{6,15}$/, 'A phone number is 6 to 15 digits, with an optional +.'),
   hours: z.partialRecord(z.enum(WEEKDAYS), dayHoursSchema).describe('A day left out is closed'),
   closures: z
     .array(z.object({ date: plainDateSchema, reason: optionalLine('Reason', 120).default('') }))
-    .max(366)
+    .max(366, 'A clinic has at most 366 closures.')
     .default([]),
   emergency24x7: z.boolean().default(false),
-  services: z.array(serviceCategoryInputSchema).transform((given) => [...new Set(given)]),
+  services: distinctList(serviceCategoryInputSchema, 25, 'Name at most 25 categories.'),
   retired: z.boolean().default(false).describe('Hides the clinic and stops its sales; its visits stay'),
 });
 export type ClinicPush = z.output<typeof clinicPushSchema>;
@@ -84,17 +86,23 @@ export const serviceItemSchema = z.object({
 });
 export type ServiceItem = z.output<typeof serviceItemSchema>;
 
+const OTHER_DISCOUNT_NAMES = new Map<string, DiscountCategory>([
+  ['check-up', 'checkup'],
+  ['consultation', 'checkup'],
+]);
+
+const discountCategorySchema = clearable(
+  choice('The discount category', [...DISCOUNT_CATEGORIES, 'none'], OTHER_DISCOUNT_NAMES),
+).transform((category) => (category === 'none' ? null : category));
+
 export const servicePushSchema = z.object({
   category: serviceCategoryInputSchema,
   name: requiredLine('Name', 80),
   description: optionalLine('Description', 200).default(''),
-  species: z
-    .array(choice('Species', SPECIES))
-    .min(1, 'Name at least one species.')
-    .transform((given) => [...new Set(given)]),
+  species: speciesListSchema,
   durationMin: durationMinSchema,
   pricePaise: paiseSchema,
-  memberDiscountCategory: choice('The discount category', DISCOUNT_CATEGORIES).nullable().default(null),
+  memberDiscountCategory: discountCategorySchema.default(null),
   retired: z.boolean().default(false).describe('Hides the service and stops its sales; its visits stay'),
 });
 export type ServicePush = z.output<typeof servicePushSchema>;

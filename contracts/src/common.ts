@@ -41,6 +41,19 @@ export const paiseSchema = z
   .min(0, 'An amount cannot be negative.')
   .max(1_000_000_000, 'An amount can be at most ₹1,00,00,000.');
 
+export const expectedTotalSchema = z
+  .int({ error: 'An amount is a whole number of paise.' })
+  .optional()
+  .describe('The total that the owner saw. Any other is refused with total_changed');
+
+const degrees = (name: string, limit: number): z.ZodNumber => {
+  const message = `${name} is a number from -${limit} to ${limit}.`;
+  return z.number({ error: message }).min(-limit, message).max(limit, message);
+};
+
+export const latitudeSchema = degrees('Latitude', 90);
+export const longitudeSchema = degrees('Longitude', 180);
+
 export const pageQuerySchema = z.object({
   cursor: z.string().max(500).optional(),
   limit: z.coerce

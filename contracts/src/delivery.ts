@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { instantSchema } from './common';
+import { instantSchema, latitudeSchema, longitudeSchema } from './common';
 import { epochMs, HOUR_MS, indiaClock, indiaDate, indiaInstant, type Moment, shiftDate } from './india-time';
 import { digitGroup, requiredLine } from './typed-input';
 
@@ -25,18 +25,13 @@ export function deliveryPromise(placedAt: Moment): Date {
 
 export const pincodeSchema = digitGroup(6, 'Enter a 6-digit pincode, such as 560001.');
 
-const degrees = (name: string, limit: number): z.ZodNumber => {
-  const message = `${name} is a number from -${limit} to ${limit}.`;
-  return z.number({ error: message }).min(-limit, message).max(limit, message);
-};
-
 export const newAddressSchema = z.object({
   label: requiredLine('Label', 30),
   line1: requiredLine('Address', 200),
   pincode: pincodeSchema,
   city: requiredLine('City', 60),
-  lat: degrees('Latitude', 90).nullish(),
-  lng: degrees('Longitude', 180).nullish(),
+  lat: latitudeSchema.nullish(),
+  lng: longitudeSchema.nullish(),
 });
 export type NewAddress = z.output<typeof newAddressSchema>;
 

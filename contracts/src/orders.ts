@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { skuSchema } from './catalogue';
-import { idSchema, instantSchema } from './common';
+import { expectedTotalSchema, idSchema, instantSchema } from './common';
 import { addressSchema } from './delivery';
 import { PAYMENT_STATES } from './payments';
 import { choice, optionalLine } from './typed-input';
@@ -35,10 +35,7 @@ export const newOrderSchema = z.object({
     .max(MAX_ORDER_LINES, `An order can have at most ${MAX_ORDER_LINES} lines.`)
     .transform(mergeLines)
     .refine((lines) => lines.every(({ qty }) => qty <= MAX_LINE_QTY), QTY_MESSAGE),
-  expectedTotalPaise: z
-    .int({ error: 'An amount is a whole number of paise.' })
-    .optional()
-    .describe('The total that the owner saw. Any other is refused with total_changed'),
+  expectedTotalPaise: expectedTotalSchema,
 });
 export type NewOrder = z.output<typeof newOrderSchema>;
 

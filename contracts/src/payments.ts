@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema, instantSchema } from './common';
+import { expectedTotalSchema, idSchema, instantSchema } from './common';
 import { choice } from './typed-input';
 
 export const PAYMENT_PURPOSES = ['appointment', 'order', 'invoice', 'membership'] as const;
@@ -13,6 +13,7 @@ export type PaymentState = (typeof PAYMENT_STATES)[number];
 export const paymentTargetSchema = z.object({
   purpose: choice('Purpose', PAYMENT_PURPOSES),
   refId: idSchema,
+  expectedTotalPaise: expectedTotalSchema,
 });
 export type PaymentTarget = z.output<typeof paymentTargetSchema>;
 

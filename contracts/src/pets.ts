@@ -1,10 +1,15 @@
 import * as z from 'zod';
 
 import { dateSchema, idSchema, plainDateSchema } from './common';
-import { asciiDigits, choice, clearable, requiredLine } from './typed-input';
+import { asciiDigits, choice, clearable, distinctList, requiredLine } from './typed-input';
 
 export const SPECIES = ['dog', 'cat'] as const;
 export type Species = (typeof SPECIES)[number];
+
+export const speciesListSchema = distinctList(choice('Species', SPECIES), 10, 'Name at most 10 species.').min(
+  1,
+  'Name at least one species.',
+);
 
 export const SEXES = ['m', 'f', 'unknown'] as const;
 export const MAX_PETS = 30;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { dateSchema, idSchema, pageQuerySchema, plainDateSchema } from './common';
 import { storedFileSchema } from './media';
-import { choice, clearable, requiredLine } from './typed-input';
+import { choice, clearable, distinctList, requiredLine } from './typed-input';
 
 export const RECORD_TYPES = [
   'prescription',
@@ -17,10 +17,7 @@ export type RecordType = (typeof RECORD_TYPES)[number];
 export const MAX_RECORD_FILES = 10;
 export const TOO_MANY_FILES = `A record can have at most ${MAX_RECORD_FILES} files.`;
 
-const fileKeysSchema = z
-  .array(idSchema, { error: 'Give the files as a list of keys.' })
-  .overwrite((keys) => [...new Set(keys)])
-  .max(MAX_RECORD_FILES, TOO_MANY_FILES);
+const fileKeysSchema = distinctList(idSchema, MAX_RECORD_FILES, TOO_MANY_FILES);
 
 /** What an owner types about a record. */
 export const recordDetailsSchema = z.object({

@@ -41,16 +41,30 @@ export function digitGroup(length: number, message: string): z.ZodString {
     .regex(new RegExp(`^\\d{${length}}$`), message);
 }
 
-/** One of a list of lower-case words, in any letter case. */
+/** One of a list of lower-case words, in any letter case or by one of `otherNames`. */
 export function choice<const Option extends string>(
   label: string,
   options: readonly Option[],
+  otherNames?: ReadonlyMap<string, Option>,
 ): z.ZodType<Option, string> {
   const message = `${label} must be one of: ${options.join(', ')}.`;
-  return z.preprocess(
-    (typed: string) => (typeof typed === 'string' ? typed.trim().toLowerCase() : typed),
-    z.enum(options, { error: message }),
-  );
+  const read = (typed: string): string => {
+    const word = typeof typed === 'string' ? typed.trim().toLowerCase() : typed;
+    return otherNames?.get(word) ?? word;
+  };
+  return z.preprocess(read, z.enum(options, { error: message }));
+}
+
+/** A list without its repeats. The limit comes first, so that a long list is refused unread. */
+export function distinctList<Item extends z.ZodType>(
+  item: Item,
+  limit: number,
+  tooMany: string,
+): z.ZodArray<Item> {
+  return z
+    .array(item, { error: 'Give this as a list.' })
+    .max(limit, tooMany)
+    .overwrite((items) => [...new Set(items)]);
 }
 
 /** A field that can be cleared with `null` or with blank text. */

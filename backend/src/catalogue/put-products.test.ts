@@ -80,7 +80,7 @@ test('a refused push names its cause and writes nothing', async () => {
     ['/products/new', { ...product, variants: [pack('twice', 1), pack('twice', 2)] }, 'given twice'],
     ['/products/new', { ...product, variants: [pack('dear', 90_001)] }, 'above the MRP'],
     ['/products/new', { ...product, variants: [] }, 'at least one variant'],
-    ['/products/new', { ...fresh, category: 'fish' }, 'Category must be one of'],
+    ['/products/new', { ...fresh, category: ' ' }, 'Category is required'],
     [
       '/products/new',
       { ...fresh, images: [await world.upload(await world.owner(), PNG)] },
@@ -164,4 +164,11 @@ test('a product with every text at its limit, in a wide script, is saved and fou
   }));
   const { id, brand } = await server.world.product({ name: text(120), brand: text(60), variants });
   expect(ok(await server.world.api.get(`/products?q=${brand}`)).items).toMatchObject([{ id }]);
+});
+
+test('a product may be in a category that has no tile', async () => {
+  const { id } = await server.world.product({ category: 'Toys' });
+  expect(ok(await server.world.api.get('/products?category=toys')).items).toMatchObject([
+    { id, category: 'toys' },
+  ]);
 });

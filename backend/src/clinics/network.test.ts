@@ -35,6 +35,16 @@ it('keeps split hours, hours past midnight and closures, and refuses a bad clini
   expect(await listed('/clinics', clinic.id)).toMatchObject(clinic);
 });
 
+it('reads a discount category by its other names, and refuses one that no plan can have', async () => {
+  const { id, ...service } = await server.world.service();
+  const read = async (memberDiscountCategory: string) =>
+    (await server.world.push(`/services/${id}`, { ...service, memberDiscountCategory })).body;
+  for (const name of ['Check-up', 'consultation'])
+    expect((await read(name)).memberDiscountCategory).toBe('checkup');
+  for (const name of [' ', 'None']) expect((await read(name)).memberDiscountCategory).toBeNull();
+  expect((await read('groming')).message).toContain('must be one of');
+});
+
 it.each([
   ['a closure', { closures: [{ date: DAY }] }],
   ['a dropped category', { services: ['surgery'] }],

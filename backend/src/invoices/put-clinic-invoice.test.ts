@@ -157,6 +157,21 @@ test('an app payment after a counter payment is not charged, and one in flight i
   expect([await read(), await feed()]).toMatchObject([{ status: 'paid', paidVia: 'counter' }, []]);
 });
 
+test('a correction just before Pay is not charged unseen', async () => {
+  const { owner, push, charges } = await invoiceScene();
+  const invoice = ok(await push());
+  ok(await push({ lines: linesAt(70_000) }));
+  const payFor = (expectedTotalPaise: number) =>
+    owner.post('/payments', { purpose: 'invoice', refId: invoice.id, expectedTotalPaise });
+
+  expect(await payFor(50_000)).toMatchObject({
+    status: 422,
+    body: { code: 'total_changed', totalPaise: 70_000 },
+  });
+  expect(await charges(invoice)).toEqual([]);
+  expect(ok(await payFor(70_000))).toMatchObject({ status: 'success', amountPaise: 70_000 });
+});
+
 test('a correction during a charge refunds it, and the new total can be paid', async () => {
   const { push, pay, payAcross, read, charges, feed } = await invoiceScene();
   const invoice = ok(await push());

@@ -1,4 +1,3 @@
-import { rupeeText } from '@pet-clinic/contracts/money';
 import type { NewOrder, Order } from '@pet-clinic/contracts/orders';
 import { sql } from 'kysely';
 
@@ -6,9 +5,9 @@ import { priceLines } from './quote-order';
 import { requireOrder } from './read-orders';
 import { lockStock } from './stock';
 import { newId } from '../common/ids';
-import { Refusal } from '../common/refusal';
 import type { UnitOfWork } from '../common/unit-of-work';
 import { requireAddress, requireServed } from '../delivery';
+import { requireExpectedTotal } from '../payments';
 
 export async function placeOrder(unit: UnitOfWork, userId: string, wanted: NewOrder): Promise<Order> {
   const address = await requireAddress(unit, userId, wanted.addressId);
@@ -17,10 +16,7 @@ export async function placeOrder(unit: UnitOfWork, userId: string, wanted: NewOr
   const { lines, ...quote } = await priceLines(unit, userId, wanted.lines);
 
   const { totalPaise } = quote;
-  if ((wanted.expectedTotalPaise ?? totalPaise) !== totalPaise) {
-    const message = `Your total has changed to ${rupeeText(totalPaise)}. Check it before you pay.`;
-    throw new Refusal(422, 'total_changed', message, { totalPaise });
-  }
+  requireExpectedTotal(totalPaise, wanted.expectedTotalPaise);
 
   const id = newId();
   await unit.db

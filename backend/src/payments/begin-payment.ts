@@ -1,3 +1,4 @@
+import { requireExpectedTotal } from './expected-total';
 import { requireGateway, settleItem } from './payable';
 import { markSavepoint } from './savepoint';
 import type { Backend } from '../common/backend';
@@ -9,7 +10,12 @@ import type { UnitOfWork } from '../common/unit-of-work';
  * Records the intent to charge before any money moves, and answers the payment's id. An item that is paid,
  * or being paid, gives its earlier payment, so that pressing Pay again never starts a second charge.
  */
-export async function beginPayment(backend: Backend, unit: UnitOfWork, item: PaidItem): Promise<string> {
+export async function beginPayment(
+  backend: Backend,
+  unit: UnitOfWork,
+  item: PaidItem,
+  expectedTotalPaise?: number,
+): Promise<string> {
   const earlier = await unit.db
     .selectFrom('payments')
     .select('id')
@@ -22,6 +28,7 @@ export async function beginPayment(backend: Backend, unit: UnitOfWork, item: Pai
   const undoRehearsal = await markSavepoint(unit);
   const { totalPaise } = await settleItem(backend, unit, item);
   await undoRehearsal();
+  requireExpectedTotal(totalPaise, expectedTotalPaise);
 
   const id = newId();
   await unit.db

@@ -2,6 +2,7 @@ import { repairPayments } from './repair-payments';
 import { ownerRoutes } from './routes';
 import type { Subject } from '../common/subject';
 
+export { requireExpectedTotal } from './expected-total';
 export { notPayable, type Payable, requireGateway } from './payable';
 export { recordStorePayment } from './record-store-payment';
 export { refundItem } from './refund';

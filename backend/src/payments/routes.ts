@@ -20,10 +20,11 @@ export const ownerRoutes: Routes = (api, backend) => {
       },
     },
     async (request) => {
-      const item = { ...request.body, userId: request.userId };
+      const { purpose, refId, expectedTotalPaise } = request.body;
+      const item = { purpose, refId, userId: request.userId };
       return finishPayment(
         backend,
-        await ownerWrite(backend, request, (unit) => beginPayment(backend, unit, item)),
+        await ownerWrite(backend, request, (unit) => beginPayment(backend, unit, item, expectedTotalPaise)),
       );
     },
   );

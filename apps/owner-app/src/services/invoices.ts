@@ -44,12 +44,6 @@ export function useInvoice(id: string): UseQueryResult<Invoice> {
   });
 }
 
-export async function reloadInvoice(id: string): Promise<Invoice> {
-  const invoice = await fetchInvoice(id);
-  queryClient.setQueryData(invoiceKey(id), invoice);
-  return invoice;
-}
-
 /** Fetches the PDF each time, as it shows the status of that moment. */
 export function useShareInvoicePdf({ id, number }: Invoice): UseMutationResult<void, Error, void> {
   return useMutation({

@@ -23,12 +23,12 @@ export const refreshPayables = (): Promise<void> =>
  * on to the item's own screen, where `usePayment` shows how it goes. A lost answer is asked for again
  * under the same idempotency key.
  */
-export function startPayment({ purpose, refId }: PaymentTarget): void {
-  const mutationKey = attemptKey({ purpose, refId });
+export function startPayment(target: PaymentTarget): void {
+  const mutationKey = attemptKey(target);
   if (queryClient.isMutating({ mutationKey }) > 0) return;
   new MutationObserver(queryClient, {
     mutationKey,
-    mutationFn: () => api.post<Payment>('/payments', { purpose, refId }),
+    mutationFn: () => api.post<Payment>('/payments', target),
     retry: (checks, error) => checks < MAX_CHECKS && error instanceof RequestFailure && error.isUnanswered,
     retryDelay: PAYMENT_CHECK_MS,
     onSettled: refreshPayables,

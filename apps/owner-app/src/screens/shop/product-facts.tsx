@@ -1,4 +1,4 @@
-import { LIFE_STAGES, type Product, type Variant } from '@pet-clinic/contracts/catalogue';
+import { LIFE_STAGES, type Product, PRODUCT_CATEGORIES, type Variant } from '@pet-clinic/contracts/catalogue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +31,9 @@ export function ProductFacts({ product, variant, onChoose }: Props): ReactElemen
         ? (['fewLeft', 'warning'] as const)
         : (['inStock', 'success'] as const);
   const stage = LIFE_STAGES.find((each) => each === product.lifeStage);
+  const category = PRODUCT_CATEGORIES.find((each) => each === product.category);
   const suits = [
+    category ? t(`shop.category.${category}`) : product.category,
     ...product.species.map((each) => t(`shop.species.${each}`)),
     stage ? t(`shop.lifeStage.${stage}`) : product.lifeStage,
   ];
@@ -44,7 +46,7 @@ export function ProductFacts({ product, variant, onChoose }: Props): ReactElemen
           {product.name}
         </Text>
         <Text variant="small" color="muted">
-          {[t(`shop.category.${product.category}`), ...suits].filter(Boolean).join(' · ')}
+          {suits.filter(Boolean).join(' · ')}
         </Text>
       </View>
       <Card>
