@@ -12,7 +12,8 @@ import { notFound } from '../common/refusal';
 
 type Rows = SelectQueryBuilder<Tables, 'reminders', StoredReminder>;
 
-const positionSchema = z.tuple([z.iso.datetime(), idSchema]);
+// A repeat can fall after the last year that a caller may name. PostgreSQL has no year 0.
+const positionSchema = z.tuple([z.iso.datetime().regex(/^[1-9]/), idSchema]);
 
 export const shownReminders = ({ db }: Snapshot): Rows =>
   db.selectFrom('reminders').selectAll().where('deletedAt', 'is', null);

@@ -9,7 +9,8 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 types.setTypeParser(builtins.DATE, String);
-types.setTypeParser(builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+const parseInstant: (text: string) => Date = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
 
 const MAX_PREPARED_STATEMENTS = 400;
 const statementNames = new Map<string, string>();
