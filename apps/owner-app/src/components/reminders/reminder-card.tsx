@@ -69,6 +69,7 @@ export function ReminderCard({ reminder, petName, opens = true }: Props): ReactE
             <Button
               compact
               variant="tonal"
+              icon="calendar"
               label={t('reminders.book')}
               accessibilityLabel={t('reminders.bookFor', { title })}
               needsNetwork
