@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/foundation/dialog';
@@ -12,6 +12,11 @@ export function LeaveGuard({ when }: { when: boolean }): ReactElement {
   const [blocked, setBlocked] = useState<NavigationAction>();
   usePreventRemove(when, ({ data }) => setBlocked(data.action));
 
+  // A save that ends before the screen has drawn again tries to leave while the guard is still up.
+  useEffect(() => {
+    if (blocked && !when) navigation.dispatch(blocked);
+  }, [blocked, when, navigation]);
+
   function leave(): void {
     setBlocked(undefined);
     if (blocked) navigation.dispatch(blocked);
@@ -19,7 +24,7 @@ export function LeaveGuard({ when }: { when: boolean }): ReactElement {
 
   return (
     <Dialog
-      visible={blocked !== undefined}
+      visible={when && blocked !== undefined}
       title={t('common.leave.title')}
       message={t('common.leave.message')}
       confirmLabel={t('common.leave.discard')}
