@@ -63,7 +63,11 @@ export const clinicPushSchema = z.object({
   phone: requiredLine('Phone', 30)
     .overwrite((typed) => asciiDigits(typed).replace(/[\s().\p{Pd}]/gu, ''))
     .regex(/^\+?\d{6,15}$/, 'A phone number is 6 to 15 digits, with an optional +.'),
-  hours: z.partialRecord(z.enum(WEEKDAYS), dayHoursSchema).describe('A day left out is closed'),
+  hours: z
+    .partialRecord(z.enum(WEEKDAYS), dayHoursSchema, {
+      error: `Give the periods by day: ${WEEKDAYS.join(', ')}.`,
+    })
+    .describe('A day left out is closed'),
   closures: z
     .array(z.object({ date: plainDateSchema, reason: optionalLine('Reason', 120).default('') }))
     .max(366, 'A clinic has at most 366 closures.')

@@ -37,7 +37,7 @@ export const reminderPatchSchema = z
   .partial();
 export type ReminderPatch = z.output<typeof reminderPatchSchema>;
 
-export const newReminderSchema = reminderPatchSchema.omit({ done: true }).extend({
+export const newReminderSchema = reminderPatchSchema.extend({
   type: reminderPatchSchema.shape.type.unwrap(),
   title: reminderPatchSchema.shape.title.unwrap(),
   dueAt: reminderPatchSchema.shape.dueAt.unwrap(),

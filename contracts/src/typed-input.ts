@@ -62,7 +62,7 @@ export function distinctList<Item extends z.ZodType>(
   tooMany: string,
 ): z.ZodArray<Item> {
   return z
-    .array(item, { error: 'Give this as a list.' })
+    .array(item)
     .max(limit, tooMany)
     .overwrite((items) => [...new Set(items)]);
 }

@@ -141,6 +141,7 @@ async function surviveBadValues(route: string, call: Call) {
     )) {
       expect.soft(status, sent).toBeLessThan(500);
       if (status >= 400) expect.soft(text, sent).toMatch(/"code":"\w+","message":".+","requestId":/);
+      expect.soft(text, sent).not.toMatch(/Invalid (input|string|option)|Too (big|small)/);
     }
   }
 }

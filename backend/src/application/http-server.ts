@@ -10,6 +10,7 @@ import { replyWithError } from './error-replies';
 import { RequestLog } from './log';
 import { mountSubjects } from './mount-subjects';
 import { servePages } from './pages';
+import { wordProblemsPlainly } from './plain-messages';
 import { limitRates } from './rate-limits';
 import { addReplyHeaders } from './reply-headers';
 import type { Settings } from './settings';
@@ -55,6 +56,7 @@ export async function buildHttpServer(
     .setValidatorCompiler(validatorCompiler)
     .setSerializerCompiler(serializerCompiler)
     .setErrorHandler(replyWithError);
+  wordProblemsPlainly();
   acceptEmptyJson(app);
 
   addReplyHeaders(app, backend, settings.allowedOrigins);

@@ -15,7 +15,8 @@ it('grows from 16 sample clinics in six cities to a seventh city, by data alone'
   expect((await read('/config')).cities).toEqual(cities);
 
   const { clinic, key, path, owner, book } = await diaryScene(server.world, [['10:00', 1]]);
-  ok(await key.put(path, { ...clinic, city: 'Vadodara' }));
+  const moved = { ...clinic, city: 'Vadodara' };
+  expect(ok(await key.put(path, moved))).toMatchObject({ ...moved, conflicts: [] });
   const joiner = await server.world.clinic({ city: ' GURGAON ' });
   expect((await listed('/clinics', joiner.id)).city).toBe('Gurugram');
   expect((await read('/config')).cities).toEqual([...cities, 'Vadodara']);

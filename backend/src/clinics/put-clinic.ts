@@ -1,5 +1,5 @@
 import type { Conflicts } from '@pet-clinic/contracts/clinic-system';
-import type { ClinicPush } from '@pet-clinic/contracts/clinics';
+import type { Clinic, ClinicPush } from '@pet-clinic/contracts/clinics';
 import { matchCity } from '@pet-clinic/contracts/places';
 
 import type { UnitOfWork } from '../common/unit-of-work';
@@ -10,7 +10,7 @@ export async function putClinic(
   unit: UnitOfWork,
   id: string,
   { closures, ...pushed }: ClinicPush,
-): Promise<Conflicts> {
+): Promise<Clinic & Conflicts> {
   await lockDiary(unit, id);
   // "BANGALORE" joins Bengaluru and does not found a city of its own.
   const city = matchCity(pushed.city, await listCities(unit)) ?? pushed.city;
@@ -29,5 +29,5 @@ export async function putClinic(
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
-  return bookingsOffSale(unit, id);
+  return { ...pushed, id, city, closures, ...(await bookingsOffSale(unit, id)) };
 }

@@ -39,7 +39,7 @@ export const clinicRoutes: Routes = (api, backend) => {
         summary: 'Create, replace or retire a clinic',
         params: idParamsSchema,
         body: clinicPushSchema,
-        response: { 200: conflictsSchema },
+        response: { 200: clinicSchema.extend(conflictsSchema.shape) },
       },
     },
     ({ reach, params, body }) => {

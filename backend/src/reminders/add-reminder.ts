@@ -1,6 +1,7 @@
 import type { NewReminder, Reminder } from '@pet-clinic/contracts/reminders';
 
 import { requirePet } from '../pets';
+import { finishReminder } from './finish-reminder';
 import { presentReminder } from './read-reminders';
 import { insertReminder, requireRoomForReminder } from './write-reminder';
 import type { UnitOfWork } from '../common/unit-of-work';
@@ -9,9 +10,10 @@ export async function addReminder(
   unit: UnitOfWork,
   userId: string,
   petId: string,
-  details: NewReminder & { visitId?: string },
+  { done, ...details }: NewReminder & { visitId?: string },
 ): Promise<Reminder> {
   await requirePet(unit, userId, petId);
   await requireRoomForReminder(unit, petId);
-  return presentReminder(await insertReminder(unit, { ...details, userId, petId }));
+  const reminder = await insertReminder(unit, { ...details, userId, petId });
+  return presentReminder(done ? await finishReminder(unit, reminder) : reminder);
 }

@@ -28,6 +28,12 @@ async function ownerWithPet() {
 }
 
 describe("the owner's own", () => {
+  test('can be added as already done', async () => {
+    const { owner, add } = await ownerWithPet();
+    expect(ok(await add({ done: true, repeatDays: 7 })).done).toBe(true);
+    expect(await openOf(owner)).toEqual([['Pill', nine('2027-03-12')]]);
+  });
+
   test('are tidied, paged soonest first across pets, edited and deleted', async () => {
     const { owner, pet, add } = await ownerWithPet();
     const cat = await server.world.pet(owner, { name: 'Mili', species: 'cat' });
