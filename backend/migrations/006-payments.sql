@@ -29,3 +29,6 @@ begin
      from payments where purpose = item_purpose and ref_id = item_id order by attempt desc limit 1),
     'none');
 end $$;
+
+-- How long an unpaid visit keeps its seats, and an unpaid order its stock.
+create function hold_length() returns interval language sql immutable as $$ select interval '10 minutes' $$;

@@ -103,7 +103,7 @@ begin
     select visit_id, owner, pet, clinics.id, clinics.name, item.id, item.name, item.category,
       start, start + item.duration_min * interval '1 minute',
       case when owes_now then 'pending_payment' else 'confirmed' end, pay, item.price_paise, discount, visit_notes,
-      case when owes_now then at + interval '10 minutes' end, at, at
+      case when owes_now then at + hold_length() end, at, at
     from clinics, service_items item,
       member_discount(owner, item.member_discount_category, item.price_paise, at) discount,
       lateral (select pay = 'online' and discount < item.price_paise as owes_now) payment

@@ -61,8 +61,6 @@ begin
     - (select coalesce(sum(qty), 0) from reservations where sku = item collate "C" and reserved_until > at));
 end $$;
 
-create function hold_length() returns interval language sql immutable as $$ select interval '10 minutes' $$;
-
 create function units_of(lines jsonb) returns table (sku id, qty int) language sql immutable rows 3 as $$
   select sku::id, sum(qty)::int from jsonb_to_recordset(lines) as line (sku text, qty int) group by 1
 $$;

@@ -1,10 +1,7 @@
-import { at, type Client, ok, type Reply, type World } from './world';
+import { at, type Client, ok, type World } from './world';
 
 /** The day after TEST_NOW. */
 export const DAY = '2027-03-02';
-
-/** "201", or "409 slot_filled". */
-export const outcome = ({ status, body }: Reply) => (status < 300 ? `${status}` : `${status} ${body.code}`);
 
 export const listOf = async (client: Client, path: string): Promise<any[]> =>
   ok(await client.get(path)).items;

@@ -2,9 +2,6 @@ import { at, ok, type World } from './world';
 
 export const DAY = '2027-03-03';
 
-export const refusalOf = ({ status, body }: { status: number; body?: { code?: string } }) =>
-  `${status} ${body?.code}`;
-
 /** A clinic with its own key and slots on `DAY`, a grooming service, and an owner with a dog. */
 export async function diaryScene(world: World, rows: Parameters<World['slots']>[2], serviceFields = {}) {
   const clinic = await world.clinic();

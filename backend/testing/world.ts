@@ -13,6 +13,9 @@ export interface Reply {
 
 export const at = (date: string, clock: string) => indiaInstant(date, clock).toISOString();
 
+/** "201", or "409 slot_filled". */
+export const outcome = ({ status, body }: Reply) => (status < 300 ? `${status}` : `${status} ${body.code}`);
+
 export function ok({ status, body }: Reply) {
   if (status >= 300) throw new Error(`Expected success, got ${status} ${JSON.stringify(body)}`);
   return body;

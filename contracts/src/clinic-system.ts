@@ -15,6 +15,7 @@ import { choice, optionalLine } from './typed-input';
 const MAX_PUSHED_SLOTS = 50_000;
 
 export const externalIdParamsSchema = z.object({ id: idSchema, externalId: idSchema });
+export type ExternalIdParams = z.output<typeof externalIdParamsSchema>;
 
 export const newKeySchema = z.object({
   clinicId: idSchema.nullish().describe('Leave out for a key that reaches the whole network'),
@@ -90,7 +91,7 @@ export const changesQuerySchema = pageQuerySchema.extend({
   limit: pageQuerySchema.shape.limit.unwrap().default(MAX_PAGE_SIZE),
 });
 
-export const changeSchema = z.object({
+const changeSchema = z.object({
   type: z.enum(['appointment', 'order', 'invoice']),
   id: z.string(),
   data: z

@@ -36,13 +36,13 @@ export const instantInputSchema = z
 export const instantSchema = z.string().meta({ format: 'date-time' });
 export const dateSchema = z.string().meta({ format: 'date' });
 
-export const paiseSchema = z
-  .int({ error: 'An amount is a whole number of paise.' })
+export const signedPaiseSchema = z.int({ error: 'An amount is a whole number of paise.' });
+
+export const paiseSchema = signedPaiseSchema
   .min(0, 'An amount cannot be negative.')
   .max(1_000_000_000, 'An amount can be at most ₹1,00,00,000.');
 
-export const expectedTotalSchema = z
-  .int({ error: 'An amount is a whole number of paise.' })
+export const expectedTotalSchema = signedPaiseSchema
   .optional()
   .describe('The total that the owner saw. Any other is refused with total_changed');
 

@@ -3,7 +3,7 @@ import { DAY_MS, epochMs, indiaDate, indiaInstant, type Moment, shiftDate, weekd
 
 export type Timetable = Pick<Clinic, 'hours' | 'closures'>;
 
-export interface OpenState {
+interface OpenState {
   isOpen: boolean;
   /** When it next closes or opens, in epoch milliseconds. Absent if that is over a month away. */
   changesAt?: number;

@@ -6,7 +6,7 @@ import { clearable, digitGroup, requiredLine } from './typed-input';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
-export const notificationSettingsSchema = z.object({
+const notificationSettingsSchema = z.object({
   vaccination: z.boolean(),
   checkup: z.boolean(),
   grooming: z.boolean(),

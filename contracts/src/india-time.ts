@@ -3,7 +3,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // India has no daylight saving, and named zones are unreliable on Hermes, so the offset is fixed.
-export const INDIA_OFFSET = '+05:30';
+const INDIA_OFFSET = '+05:30';
 export const INDIA_OFFSET_MINUTES = 330;
 
 export type Moment = Date | string | number;
@@ -27,7 +27,7 @@ export const shiftDate = (date: string, days: number): string =>
   indiaDate(indiaInstant(date).getTime() + days * DAY_MS);
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
-export type Weekday = (typeof WEEKDAYS)[number];
+type Weekday = (typeof WEEKDAYS)[number];
 
 export const weekdayOf = (date: string): Weekday => WEEKDAYS[(new Date(date).getUTCDay() + 6) % 7] as Weekday;
 

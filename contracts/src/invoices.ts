@@ -1,19 +1,19 @@
 import * as z from 'zod';
 
-import { idSchema, instantSchema, paiseSchema } from './common';
+import { idSchema, instantSchema, paiseSchema, signedPaiseSchema } from './common';
 import { rupeeText } from './money';
 import { PAYMENT_STATES } from './payments';
 import { choice, requiredLine } from './typed-input';
 
-export const INVOICE_SOURCE_TYPES = ['visit', 'order', 'membership'] as const;
-export const INVOICE_STATUSES = ['unpaid', 'paid', 'refunded', 'void'] as const;
+const INVOICE_SOURCE_TYPES = ['visit', 'order', 'membership'] as const;
+const INVOICE_STATUSES = ['unpaid', 'paid', 'refunded', 'void'] as const;
 
 const MAX_LINES = 200;
 const MAX_QTY = 9999;
 const QTY_MESSAGE = `A quantity is a whole number from 1 to ${MAX_QTY}.`;
 const AMOUNT_LIMIT = 'can be at most ₹1,00,00,000.';
 
-export const invoiceLineSchema = z.object({
+const invoiceLineSchema = z.object({
   desc: z.string(),
   qty: z.int(),
   amountPaise: z.int().describe('For the whole line; negative for a discount'),
@@ -46,8 +46,7 @@ export const sumOfLines = (lines: readonly InvoiceLine[]): number =>
 const pushedLineSchema = z.object({
   desc: requiredLine('A description', 200),
   qty: z.int({ error: QTY_MESSAGE }).min(1, QTY_MESSAGE).max(MAX_QTY, QTY_MESSAGE).default(1),
-  amountPaise: z
-    .int({ error: 'An amount is a whole number of paise.' })
+  amountPaise: signedPaiseSchema
     .refine((paise) => paiseSchema.safeParse(Math.abs(paise)).success, `A line ${AMOUNT_LIMIT}`)
     .describe('For the whole line; negative for a discount'),
 });

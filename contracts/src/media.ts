@@ -8,7 +8,7 @@ export const UNUSED_FILE_DAYS = 7;
 /** The multipart field that carries an upload. */
 export const FILE_FIELD = 'file';
 
-export const FILE_TYPES = ['image/jpeg', 'image/png', 'application/pdf'] as const;
+const FILE_TYPES = ['image/jpeg', 'image/png', 'application/pdf'] as const;
 export type FileType = (typeof FILE_TYPES)[number];
 
 export const FILE_EXTENSIONS: Record<FileType, string> = {

@@ -3,7 +3,7 @@ import { DAY_MS, epochMs, HOUR_MS, type Moment } from './india-time';
 import { EARLY_NOTICE_DAYS, type Reminder } from './reminders';
 
 // iOS keeps 64 for an app and drops the rest without a word.
-export const MAX_SCHEDULED_NOTIFICATIONS = 60;
+const MAX_SCHEDULED_NOTIFICATIONS = 60;
 
 // A visit's reminder is due as the visit starts, which is too late to set out.
 const VISIT_LEAD_MS = 2 * HOUR_MS;

@@ -58,7 +58,6 @@ const orderedLineSchema = z.object({
   unitPaise: z.int(),
   discountPaise: z.int().describe('For the whole line'),
 });
-export type OrderedLine = z.output<typeof orderedLineSchema>;
 
 const totalsSchema = z.object({
   subtotalPaise: z.int(),

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { expectedTotalSchema, idSchema, instantSchema } from './common';
 import { choice } from './typed-input';
 
-export const PAYMENT_PURPOSES = ['appointment', 'order', 'invoice', 'membership'] as const;
+const PAYMENT_PURPOSES = ['appointment', 'order', 'invoice', 'membership'] as const;
 export type PaymentPurpose = (typeof PAYMENT_PURPOSES)[number];
 
 /** Where the money for a visit, order or invoice stands, by its latest payment. */

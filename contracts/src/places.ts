@@ -1,5 +1,5 @@
 /** Older names that people still use, by the search key of today's name. */
-export const FORMER_CITY_NAMES: Readonly<Record<string, readonly string[]>> = {
+const FORMER_CITY_NAMES: Readonly<Record<string, readonly string[]>> = {
   bengaluru: ['Bangalore'],
   delhi: ['New Delhi'],
   gurugram: ['Gurgaon'],

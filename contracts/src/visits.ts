@@ -7,15 +7,15 @@ import { PAYMENT_STATES } from './payments';
 import { choice, paragraph } from './typed-input';
 
 export const MAX_NOTES_LENGTH = 300;
-export const VISIT_STATUSES = ['pending_payment', 'confirmed', 'completed', 'cancelled', 'no_show'] as const;
-export const PAY_MODES = ['online', 'clinic'] as const;
+const VISIT_STATUSES = ['pending_payment', 'confirmed', 'completed', 'cancelled', 'no_show'] as const;
+const PAY_MODES = ['online', 'clinic'] as const;
 
 /** The last moment at which an owner can still cancel or reschedule a confirmed visit. */
 export const changeDeadline = (start: Moment): number => epochMs(start) - 2 * HOUR_MS;
 
 export const isChangeable = (start: Moment, now: Moment): boolean => epochMs(now) <= changeDeadline(start);
 
-export const visitStepSchema = z.object({
+const visitStepSchema = z.object({
   event: z.enum(['held', 'confirmed', 'rescheduled', 'cancelled', 'completed', 'no_show']),
   at: instantSchema,
   fromStart: instantSchema.optional(),

@@ -10,7 +10,7 @@ export interface Owner {
 
 export const range = (length: number) => Array.from({ length }, (_, index) => index);
 
-export const daysAhead = (days: number) => shiftDate(indiaDate(Date.now()), days);
+const daysAhead = (days: number) => shiftDate(indiaDate(Date.now()), days);
 
 /** The time of day that lies some minutes after 10:00. */
 export const clockAfter = (minutes: number) => new Date((600 + minutes) * 60_000).toISOString().slice(11, 16);

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-import { bookingScene, DAY, listOf, outcome } from '../../testing/booking-scene';
+import { bookingScene, DAY, listOf } from '../../testing/booking-scene';
 import { TEST_NOW, useTestServer } from '../../testing/test-server';
-import { at, ok } from '../../testing/world';
+import { at, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 

@@ -2,9 +2,9 @@ import { indiaClock, MINUTE_MS } from '@pet-clinic/contracts/india-time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { bookingScene, DAY, listOf, outcome } from '../../testing/booking-scene';
+import { bookingScene, DAY, listOf } from '../../testing/booking-scene';
 import { TEST_NOW, useTestServer } from '../../testing/test-server';
-import { at, ok } from '../../testing/world';
+import { at, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 

@@ -1,17 +1,15 @@
-import { epochMs } from '@pet-clinic/contracts/india-time';
 import { isChangeable, type Visit } from '@pet-clinic/contracts/visits';
+
+import { EXPIRED_HOLD, hasRunOut } from '../payments';
 
 /** A row of the SQL type `visit_detail`. */
 export type VisitDetail = Omit<Visit, 'amountPaise' | 'canChange'>;
 
-/** Nothing is written when a hold runs out. It reads as cancelled from that instant. */
 function afterExpiry(visit: VisitDetail, now: Date): VisitDetail {
-  if (!visit.holdUntil || epochMs(visit.holdUntil) > now.getTime()) return visit;
+  if (!visit.holdUntil || !hasRunOut(visit.holdUntil, now)) return visit;
   return {
     ...visit,
-    status: 'cancelled',
-    cancelledBy: 'system',
-    cancelReason: 'hold_expired',
+    ...EXPIRED_HOLD,
     history: [...visit.history, { event: 'cancelled', at: visit.holdUntil }],
   };
 }

@@ -1,4 +1,5 @@
-import type { Collection, CollectionPush } from '@pet-clinic/contracts/catalogue';
+import type { Collection } from '@pet-clinic/contracts/catalogue';
+import type { CollectionPush } from '@pet-clinic/contracts/catalogue-push';
 import { sql } from 'kysely';
 
 import { readProducts } from './read-products';

@@ -1,4 +1,4 @@
-import type { StockPush } from '@pet-clinic/contracts/catalogue';
+import type { StockPush } from '@pet-clinic/contracts/catalogue-push';
 import { sql } from 'kysely';
 
 import { invalid } from '../common/refusal';

@@ -1,4 +1,4 @@
-import type { ProductPush } from '@pet-clinic/contracts/catalogue';
+import type { ProductPush } from '@pet-clinic/contracts/catalogue-push';
 import { sql } from 'kysely';
 
 import { termsOf, wordsOf } from './search-terms';

@@ -1,15 +1,17 @@
 import {
   brandListingSchema,
   brandQuerySchema,
-  collectionPushSchema,
   collectionSchema,
   productQuerySchema,
-  productPushSchema,
   productSchema,
+} from '@pet-clinic/contracts/catalogue';
+import {
+  collectionPushSchema,
+  productPushSchema,
   pushedIdSchema,
   stockPushSchema,
   stockReplySchema,
-} from '@pet-clinic/contracts/catalogue';
+} from '@pet-clinic/contracts/catalogue-push';
 import { idParamsSchema, pageOf, wholeListOf } from '@pet-clinic/contracts/common';
 
 import { networkKeyOnly } from '../clinic-system';

@@ -1,4 +1,5 @@
-import type { ProductPush, ProductQuery } from '@pet-clinic/contracts/catalogue';
+import type { ProductQuery } from '@pet-clinic/contracts/catalogue';
+import type { ProductPush } from '@pet-clinic/contracts/catalogue-push';
 import { asciiDigits } from '@pet-clinic/contracts/typed-input';
 
 import { digestOf } from '../common/ids';

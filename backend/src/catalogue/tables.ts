@@ -1,4 +1,4 @@
-import type { CollectionPush, ProductPush } from '@pet-clinic/contracts/catalogue';
+import type { CollectionPush, ProductPush } from '@pet-clinic/contracts/catalogue-push';
 import type { Generated } from 'kysely';
 
 declare module '../common/database/tables' {

@@ -1,8 +1,8 @@
 import { expect, inject, it } from 'vitest';
 
-import { DAY, diaryScene, refusalOf } from '../../testing/diary-scene';
+import { DAY, diaryScene } from '../../testing/diary-scene';
 import { TEST_NOW, useTestServer } from '../../testing/test-server';
-import { at, type Client, ok } from '../../testing/world';
+import { at, type Client, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 const SEATS = ['10:00', '10:30', '11:00', '11:30'].map((clock) => [clock, 9] as const);
@@ -62,7 +62,7 @@ it('records each outcome once, and refunds a cancellation but not a no-show', as
   expect(ok(await report(missed, 'no_show')).paymentState).toBe('paid');
   ok(await report(missed, 'completed'));
   ok(await report(called, 'cancelled', 'The groomer is ill'));
-  expect(refusalOf(await report(called, 'completed'))).toBe('422 wrong_status');
+  expect(outcome(await report(called, 'completed'))).toBe('422 wrong_status');
   expect(ok(await owner.get(`/appointments/${called}`))).toMatchObject({
     status: 'cancelled',
     cancelReason: 'The groomer is ill',
@@ -121,8 +121,8 @@ it.runIf(inject('clusterUrl'))('misses nothing when an earlier write commits aft
   await news();
 
   await server.db.transaction().execute(async (db) => {
-    const outcome = { status: 'completed', changedAt: TEST_NOW } as const;
-    await db.updateTable('appointments').set(outcome).where('id', '=', slow.id).execute();
+    const finished = { status: 'completed', changedAt: TEST_NOW } as const;
+    await db.updateTable('appointments').set(finished).where('id', '=', slow.id).execute();
     const quick = ok(await other.book('11:30', { clinicId: clinic.id, serviceItemId: service.id }));
     expect(await news()).toMatchObject([{ id: quick.id }]);
   });

@@ -17,6 +17,9 @@ declare module '../common/subject' {
   }
 }
 
+/** The `owner` of a feed item, for a query that joins `users`. */
+export const feedOwner = sql`json_build_object('id', users.id, 'name', users.name, 'phone', users.phone)`;
+
 const positionSchema = z.tuple([z.int().min(0)]);
 
 /** Numbers the changes that have committed since the last reader came, and answers the last position. */

@@ -1,7 +1,7 @@
 import { clinicRoutes } from './routes';
 import type { Subject } from '../common/subject';
 
-export type { ChangeReader } from './changes';
+export { type ChangeReader, feedOwner } from './changes';
 export { authenticateKey, issueKey } from './keys';
 export {
   networkKeyOnly,

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { DAY, diaryScene, refusalOf } from '../../testing/diary-scene';
+import { DAY, diaryScene } from '../../testing/diary-scene';
 import { useTestServer } from '../../testing/test-server';
-import { at, clientFor, ok } from '../../testing/world';
+import { at, clientFor, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 const desk = { serviceCategory: 'grooming', start: at(DAY, '10:00'), durationMin: 30 };
@@ -15,12 +15,12 @@ it('a network key issues, lists and revokes keys, which are shown once and store
   expect((await using(key).get('/changes')).status).toBe(200);
   expect(ok(await network.get('/keys')).items).toContainEqual(summary);
   expect(JSON.stringify(await server.db.selectFrom('clinicKeys').selectAll().execute())).not.toContain(key);
-  expect(refusalOf(await network.post('/keys', { clinicId: 'nowhere' }))).toBe('404 not_found');
+  expect(outcome(await network.post('/keys', { clinicId: 'nowhere' }))).toBe('404 not_found');
 
   expect((await network.delete(`/keys/${summary.id}`)).status).toBe(204);
   expect(ok(await network.get('/keys')).items).not.toContainEqual(summary);
   for (const token of [key, '', (await world.owner()).token]) {
-    expect(refusalOf(await using(token).get('/changes'))).toBe('401 unauthorized');
+    expect(outcome(await using(token).get('/changes'))).toBe('401 unauthorized');
   }
 });
 
@@ -48,7 +48,7 @@ it("a clinic's key reads and changes nothing of another clinic's, or of the netw
     outsider.post('/keys', {}),
     outsider.delete(`/keys/${keyId}`),
   ]);
-  expect(replies.map(refusalOf)).toEqual(replies.map(() => '403 forbidden'));
+  expect(replies.map(outcome)).toEqual(replies.map(() => '403 forbidden'));
   expect(await stored()).toEqual(before);
   expect(ok(await owner.get(`/appointments/${visit.id}`))).toEqual(visit);
   expect(ok(await outsider.get('/changes')).items).toEqual([]);
@@ -73,7 +73,7 @@ it('a clinic makes 60 check-ins an hour, and those that find nobody count', asyn
   const { owner, key, path } = await diaryScene(server.world, []);
   const checkIn = (phone: string) => key.post(`${path}/check-ins`, { phone });
   const misses = await Promise.all(Array.from({ length: 60 }, () => checkIn('9700000000')));
-  expect(new Set(misses.map(refusalOf))).toEqual(new Set(['404 not_found']));
+  expect(new Set(misses.map(outcome))).toEqual(new Set(['404 not_found']));
   expect(await checkIn(owner.phone)).toMatchObject({ status: 429, body: { retryAfterSeconds: 3600 } });
   await server.world.setNow('2027-03-01T09:00:00+05:30');
   expect((await checkIn(owner.phone)).status).toBe(201);

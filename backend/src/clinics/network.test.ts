@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { DAY, diaryScene, refusalOf } from '../../testing/diary-scene';
+import { DAY, diaryScene } from '../../testing/diary-scene';
 import { useTestServer } from '../../testing/test-server';
-import { at, ok } from '../../testing/world';
+import { at, ok, outcome } from '../../testing/world';
 
 const server = useTestServer({ sampleData: true });
 const read = async (path: string) => ok(await server.world.api.get(path));
@@ -58,7 +58,7 @@ it.each([
   const visit = ok(await book('10:00'));
   expect(ok(await key.put(path, { ...clinic, ...change })).conflicts).toEqual([visit.id]);
   expect(await available()).toEqual([false, false]);
-  expect(refusalOf(await book('10:30'))).toBe('422 slot_unavailable');
+  expect(outcome(await book('10:30'))).toBe('422 slot_unavailable');
   expect(ok(await owner.get('/appointments')).items).toEqual([visit]);
   expect(ok(await key.put(path, clinic)).conflicts).toEqual([]);
   expect(await available()).toEqual([false, true]);

@@ -1,12 +1,12 @@
 import { IDEMPOTENCY_HEADER } from '@pet-clinic/contracts/common';
-import { DAY_MS, HOUR_MS } from '@pet-clinic/contracts/india-time';
+import { DAY_MS } from '@pet-clinic/contracts/india-time';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 
 import type { Backend } from './backend';
+import { forgetOldRows } from './database/forget-old-rows';
 import { digestOf } from './ids';
 import { invalid } from './refusal';
-import type { Job } from './subject';
 import { transact, type Work } from './unit-of-work';
 
 const MAX_KEY_LENGTH = 255;
@@ -58,12 +58,4 @@ export function ownerWrite<Result>(
   });
 }
 
-export const forgetOldRequestKeys: Job = {
-  name: 'forget old request keys',
-  everyMs: 6 * HOUR_MS,
-  run: ({ db, clock }) =>
-    db
-      .deleteFrom('idempotencyKeys')
-      .where('createdAt', '<', new Date(clock.now().getTime() - KEY_LIFETIME_MS).toISOString())
-      .execute(),
-};
+export const forgetOldRequestKeys = forgetOldRows('idempotencyKeys', 'createdAt', KEY_LIFETIME_MS);

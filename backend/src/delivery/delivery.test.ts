@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { listOf, outcome } from '../../testing/booking-scene';
+import { listOf } from '../../testing/booking-scene';
 import { HOME } from '../../testing/shop-scene';
 import { useTestServer } from '../../testing/test-server';
-import { at, ok } from '../../testing/world';
+import { at, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 

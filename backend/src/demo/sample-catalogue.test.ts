@@ -1,4 +1,5 @@
-import { PRODUCT_CATEGORIES, productPushSchema } from '@pet-clinic/contracts/catalogue';
+import { PRODUCT_CATEGORIES } from '@pet-clinic/contracts/catalogue';
+import { productPushSchema } from '@pet-clinic/contracts/catalogue-push';
 import { expect, test } from 'vitest';
 
 import { sampleProducts } from './sample-products';

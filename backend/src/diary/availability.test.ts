@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { DAY, diaryScene, refusalOf } from '../../testing/diary-scene';
+import { DAY, diaryScene } from '../../testing/diary-scene';
 import { useTestServer } from '../../testing/test-server';
-import { at, ok } from '../../testing/world';
+import { at, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 const read = async (path: string) => ok(await server.world.api.get(path));
@@ -77,6 +77,6 @@ it('says why a question has no answer', async () => {
     [`/slots?${where}&category=grooming&date=2027-02-30`, '422 invalid'],
     ['/availability/earliest?serviceItemId=nothing', '404 not_found'],
   ] as const) {
-    expect(refusalOf(await server.world.api.get(path))).toBe(refusal);
+    expect(outcome(await server.world.api.get(path))).toBe(refusal);
   }
 });

@@ -1,19 +1,14 @@
-import type { DeskBooking, DeskBookingPush } from '@pet-clinic/contracts/clinic-system';
+import type { DeskBooking, DeskBookingPush, ExternalIdParams } from '@pet-clinic/contracts/clinic-system';
 import { epochMs, MINUTE_MS } from '@pet-clinic/contracts/india-time';
 
 import { type Reach, requireClinic, requirePetInReach } from '../clinic-system';
 import { lockOwner, type UnitOfWork } from '../common/unit-of-work';
 
-interface DeskBookingPath {
-  id: string;
-  externalId: string;
-}
-
 /** The write fires the same trigger as an owner's booking, which takes or refuses the seats. */
 export async function putDeskBooking(
   unit: UnitOfWork,
   reach: Reach,
-  { id: clinicId, externalId }: DeskBookingPath,
+  { id: clinicId, externalId }: ExternalIdParams,
   { serviceCategory, start, durationMin, petId = null }: DeskBookingPush,
 ): Promise<DeskBooking> {
   await requireClinic(unit, reach, clinicId);
@@ -40,7 +35,7 @@ export async function putDeskBooking(
 export async function deleteDeskBooking(
   unit: UnitOfWork,
   reach: Reach,
-  { id, externalId }: DeskBookingPath,
+  { id, externalId }: ExternalIdParams,
 ): Promise<void> {
   await requireClinic(unit, reach, id);
   await unit.db

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { DAY, diaryScene, refusalOf } from '../../testing/diary-scene';
+import { DAY, diaryScene } from '../../testing/diary-scene';
 import { useTestServer } from '../../testing/test-server';
-import { at, ok } from '../../testing/world';
+import { at, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 const NEXT_DAY = '2027-03-04';
@@ -78,7 +78,7 @@ describe('a slot push', () => {
     );
     for (const [push] of rounds) expect(ok(push)).toEqual({ conflicts: [], deskConflicts: [] });
     const refused = rounds.flat().filter((reply) => reply.status >= 300);
-    expect(refused.map(refusalOf)).toEqual(Array(7).fill('409 slot_filled'));
+    expect(refused.map(outcome)).toEqual(Array(7).fill('409 slot_filled'));
     expect(await booked()).toEqual([3]);
   });
 });
@@ -92,12 +92,12 @@ it('a desk booking takes, moves and frees seats as the app does, and is safe to 
   const desk = `${path}/desk-bookings/walk-in`;
   const hour = { durationMin: 60 };
   expect(ok(await key.put(desk, row('10:00', hour)))).toEqual(ok(await key.put(desk, row('10:00', hour))));
-  expect(refusalOf(await book('10:30'))).toBe('409 slot_filled');
+  expect(outcome(await book('10:30'))).toBe('409 slot_filled');
   ok(await book('11:00'));
 
-  expect(refusalOf(await key.put(desk, row('10:30', hour)))).toBe('409 slot_filled');
-  expect(refusalOf(await key.put(desk, row('09:00')))).toBe('422 slot_unavailable');
-  expect(refusalOf(await key.put(desk, row('11:00', { petId: pet.id })))).toBe('422 pet_busy');
+  expect(outcome(await key.put(desk, row('10:30', hour)))).toBe('409 slot_filled');
+  expect(outcome(await key.put(desk, row('09:00')))).toBe('422 slot_unavailable');
+  expect(outcome(await key.put(desk, row('11:00', { petId: pet.id })))).toBe('422 pet_busy');
   const elsewhere = await diaryScene(server.world, [['10:00', 1]]);
   ok(await elsewhere.key.put(`${elsewhere.path}/desk-bookings/walk-in`, row('10:00')));
   expect(await booked()).toEqual([1, 1, 1]);

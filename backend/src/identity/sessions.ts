@@ -3,9 +3,9 @@ import type { FastifyRequest } from 'fastify';
 
 import type { Backend, Snapshot } from '../common/backend';
 import { bearerDigest } from '../common/bearer';
+import { forgetOldRows } from '../common/database/forget-old-rows';
 import { digestOf, newSecret } from '../common/ids';
 import { Refusal } from '../common/refusal';
-import type { Job } from '../common/subject';
 
 const IDLE_LIFETIME_MS = 90 * DAY_MS;
 // Writing the time of last use on every request would make each read a write.
@@ -42,12 +42,4 @@ export async function authenticateOwner({ db, clock }: Backend, request: Fastify
   request.userId = session.userId;
 }
 
-export const forgetIdleSessions: Job = {
-  name: 'forget idle sessions',
-  everyMs: DAY_MS,
-  run: ({ db, clock }) =>
-    db
-      .deleteFrom('sessions')
-      .where('lastUsedAt', '<', new Date(clock.now().getTime() - IDLE_LIFETIME_MS).toISOString())
-      .execute(),
-};
+export const forgetIdleSessions = forgetOldRows('sessions', 'lastUsedAt', IDLE_LIFETIME_MS);

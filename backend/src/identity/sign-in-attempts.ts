@@ -1,10 +1,10 @@
-import { DAY_MS, epochMs, HOUR_MS, MINUTE_MS } from '@pet-clinic/contracts/india-time';
+import { DAY_MS, epochMs, MINUTE_MS } from '@pet-clinic/contracts/india-time';
 import type { Selectable } from 'kysely';
 
+import { forgetOldRows } from '../common/database/forget-old-rows';
 import type { Tables } from '../common/database/tables';
 import { digestOf } from '../common/ids';
 import { type Refusal, tooMany } from '../common/refusal';
-import type { Job } from '../common/subject';
 import type { UnitOfWork } from '../common/unit-of-work';
 
 export const LOCK_MS = 15 * MINUTE_MS;
@@ -31,12 +31,4 @@ export async function beginAttempt(
   return attempts;
 }
 
-export const forgetOldAttempts: Job = {
-  name: 'forget old sign-in attempts',
-  everyMs: HOUR_MS,
-  run: ({ db, clock }) =>
-    db
-      .deleteFrom('signInAttempts')
-      .where('touchedAt', '<', new Date(clock.now().getTime() - DAY_MS).toISOString())
-      .execute(),
-};
+export const forgetOldAttempts = forgetOldRows('signInAttempts', 'touchedAt', DAY_MS);

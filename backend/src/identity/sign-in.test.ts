@@ -1,8 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { refusalOf } from '../../testing/diary-scene';
 import { TEST_NOW, useTestServer } from '../../testing/test-server';
-import { clientFor, ok } from '../../testing/world';
+import { clientFor, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 const DAY_SECONDS = 86_400;
@@ -49,7 +48,7 @@ describe('codes', () => {
     const race = await Promise.all([1, 2, 3].map(() => verify('9876500002', timely)));
     expect(race.map((reply) => reply.status).sort()).toEqual([200, 422, 422]);
     await after(300);
-    expect(refusalOf(await verify('9876500003', late))).toBe('422 wrong_code');
+    expect(outcome(await verify('9876500003', late))).toBe('422 wrong_code');
     const users = server.db.selectFrom('users').select('id').where('phone', '=', '+919876500003');
     expect(await users.execute()).toEqual([]);
   });
@@ -58,15 +57,15 @@ describe('codes', () => {
     const phone = '9876500004';
     const wrong = otherThan(await codeFor(phone));
     const guesses = await Promise.all([1, 2, 3, 4].map(() => verify(phone, wrong)));
-    expect(guesses.map(refusalOf)).toEqual(Array(4).fill('422 wrong_code'));
+    expect(guesses.map(outcome)).toEqual(Array(4).fill('422 wrong_code'));
     await after(30);
     const code = await codeFor(phone);
     const fifth = await verify(phone, otherThan(code));
     expect(fifth).toMatchObject({ status: 429, body: { retryAfterSeconds: 900 } });
     expect(fifth.headers.get('retry-after')).toBe('900');
-    expect(refusalOf(await verify(phone, code))).toBe('429 phone_locked');
+    expect(outcome(await verify(phone, code))).toBe('429 phone_locked');
     await after(929);
-    expect(refusalOf(await ask(phone))).toBe('429 phone_locked');
+    expect(outcome(await ask(phone))).toBe('429 phone_locked');
     await after(930);
     expect((await signIn(phone)).user.phone).toBe(`+91${phone}`);
   });
@@ -89,10 +88,10 @@ describe('codes', () => {
   it('that could not be sent do not work, and do not count against the limits', async () => {
     const phone = '9876500006';
     const send = vi.spyOn(server.backend.providers.codeSender, 'send').mockRejectedValue(new Error('No SMS'));
-    for (let tries = 0; tries < 6; tries++) expect(refusalOf(await ask(phone))).toBe('503 code_not_sent');
+    for (let tries = 0; tries < 6; tries++) expect(outcome(await ask(phone))).toBe('503 code_not_sent');
     const [, unsent] = send.mock.lastCall!;
     send.mockRestore();
-    expect(refusalOf(await verify(phone, unsent))).toBe('422 wrong_code');
+    expect(outcome(await verify(phone, unsent))).toBe('422 wrong_code');
     expect((await signIn(phone)).user.phone).toBe(`+91${phone}`);
   });
 });
@@ -107,7 +106,7 @@ describe('tokens', () => {
       expect((await owner.get('/me')).status).toBe(200);
     }
     await after(270 * DAY_SECONDS + 1);
-    expect(refusalOf(await owner.get('/me'))).toBe('401 unauthorized');
+    expect(outcome(await owner.get('/me'))).toBe('401 unauthorized');
   });
 
   it('end one by one at sign-out, and all together when the account is deleted', async () => {

@@ -1,4 +1,5 @@
-import { readInvoiceChanges, settleInvoice } from './pay-invoice';
+import { readInvoiceChanges } from './invoice-changes';
+import { settleInvoice } from './pay-invoice';
 import { reactions } from './reactions';
 import { clinicRoutes, ownerRoutes } from './routes';
 import type { Subject } from '../common/subject';

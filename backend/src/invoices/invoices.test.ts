@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-import { bookingScene, listOf, outcome } from '../../testing/booking-scene';
+import { bookingScene, listOf } from '../../testing/booking-scene';
 import { TEST_NOW, useTestServer } from '../../testing/test-server';
-import { at, ok } from '../../testing/world';
+import { at, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 

@@ -1,7 +1,3 @@
-import type { Invoice } from '@pet-clinic/contracts/invoices';
-import { sql } from 'kysely';
-
-import type { ChangeReader } from '../clinic-system';
 import { notPayable, type Payable } from '../payments';
 import { requireInvoice } from './read-invoices';
 
@@ -21,13 +17,4 @@ export const settleInvoice: Payable = async (unit, userId, id) => {
     .values({ type: 'invoice', resourceId: id, clinicIds: [clinicId], snapshot })
     .execute();
   return { lines, discountPaise: 0, deliveryPaise: 0, totalPaise };
-};
-
-/** The invoice as it was when paid in the app, with its owner as they are now. */
-export const readInvoiceChanges: ChangeReader = async ({ db }, changeIds) => {
-  const { rows } = await sql<{ id: number; snapshot: Invoice; owner: object }>`
-    select changes.id, snapshot, json_build_object('id', users.id, 'name', name, 'phone', phone) as owner
-    from changes join users on users.id = snapshot ->> 'userId'
-    where changes.id = any (${changeIds})`.execute(db);
-  return new Map(rows.map(({ id, snapshot, owner }) => [id, { ...snapshot, owner }]));
 };

@@ -2,10 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expect, test } from 'vitest';
 
-import { bookingScene, listOf, outcome } from '../../testing/booking-scene';
+import { bookingScene, listOf } from '../../testing/booking-scene';
 import { pdfPages } from '../../testing/pdf-text';
 import { useTestServer } from '../../testing/test-server';
-import { ok } from '../../testing/world';
+import { ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 

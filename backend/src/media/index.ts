@@ -9,7 +9,7 @@ import type { Subject } from '../common/subject';
  * Anyone reads a product's files. The pet's owner reads the others, until the pet is deleted.
  * `releaseFiles(unit, holder)` hides a holder's files at once and leaves them to the clean-up.
  */
-export { type FileHolder, holdFiles, releaseFiles } from './hold-files';
+export { holdFiles, releaseFiles } from './hold-files';
 /** `describeFiles(snapshot, keys)` answers each key's type and size. It checks no one's right to them. */
 export { describeFiles } from './read-files';
 /** `storeFile(unit, backend, by, bytes)` answers a key to hold. It is for sample data, and skips the quota. */

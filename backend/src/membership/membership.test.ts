@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { refusalOf } from '../../testing/diary-scene';
 import { useTestServer } from '../../testing/test-server';
-import { type Client, ok } from '../../testing/world';
+import { type Client, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 const TERMS = { name: 'Care', durationDays: 30, pricePaise: 99_900, discounts: { grooming: 10 } };
@@ -37,7 +36,7 @@ describe('plans', () => {
       expect([status, body.message]).toEqual([422, expect.stringContaining(cause)]);
     }
     const clinicKey = await world.key((await world.clinic()).id);
-    expect(refusalOf(await clinicKey.put(`/plans/${plan.id}`, TERMS))).toBe('403 forbidden');
+    expect(outcome(await clinicKey.put(`/plans/${plan.id}`, TERMS))).toBe('403 forbidden');
     expect(await listed(world.api, '/plans')).toEqual([plan]);
   });
 
@@ -128,7 +127,7 @@ describe('a receipt', () => {
     const replies = await Promise.all([1, 2, 3].map(() => join(owner, plan.id, receipt)));
     const term = ok(replies[0]!);
     expect(replies.map(ok)).toEqual([term, term, term]);
-    expect(refusalOf(await join(owner, (await pushPlan()).id, receipt))).toBe('422 receipt_used');
+    expect(outcome(await join(owner, (await pushPlan()).id, receipt))).toBe('422 receipt_used');
     expect(await ledgerOf(owner)).toMatchObject([
       [term],
       [{ purpose: 'membership', refId: term.id, amountPaise: 99_900, status: 'success' }],
@@ -154,18 +153,18 @@ describe('a receipt', () => {
 
   it('buys nothing until the store confirms it, and holds no lock while the store is asked', async () => {
     const [owner, plan, { providers }] = [await server.world.owner(), await pushPlan(), server.backend];
-    expect(refusalOf(await join(owner, plan.id, 'forged'))).toBe('422 invalid_receipt');
-    expect(refusalOf(await join(owner, 'no-such-plan'))).toBe('404 not_found');
+    expect(outcome(await join(owner, plan.id, 'forged'))).toBe('422 invalid_receipt');
+    expect(outcome(await join(owner, 'no-such-plan'))).toBe('404 not_found');
 
     vi.spyOn(providers.receiptVerifier!, 'verify').mockImplementationOnce(async () => {
       await server.world.pet(owner);
       throw new Error('The store is down');
     });
-    expect(refusalOf(await join(owner, plan.id, 'demo:late'))).toBe('503 receipt_pending');
+    expect(outcome(await join(owner, plan.id, 'demo:late'))).toBe('503 receipt_pending');
     expect(await listed(owner, '/pets')).toHaveLength(1);
 
     const withoutVerifier = vi.spyOn(providers, 'receiptVerifier', 'get').mockReturnValue(undefined);
-    expect(refusalOf(await join(owner, plan.id))).toBe('422 membership_unavailable');
+    expect(outcome(await join(owner, plan.id))).toBe('422 membership_unavailable');
     expect(ok(await owner.get('/config')).membershipPurchase).toBe(false);
     withoutVerifier.mockRestore();
 

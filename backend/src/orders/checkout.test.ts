@@ -1,9 +1,9 @@
 import { expect, test, vi } from 'vitest';
 
-import { listOf, outcome } from '../../testing/booking-scene';
+import { listOf } from '../../testing/booking-scene';
 import { HOME, shopScene } from '../../testing/shop-scene';
 import { useTestServer } from '../../testing/test-server';
-import { at, ok } from '../../testing/world';
+import { at, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 const today = (clock: string) => at('2027-03-01', clock);

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { listOf, outcome } from '../../testing/booking-scene';
+import { listOf } from '../../testing/booking-scene';
 import { HOME, shopScene } from '../../testing/shop-scene';
 import { useTestServer } from '../../testing/test-server';
-import { at, ok } from '../../testing/world';
+import { at, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 const feedOf = async (key, { id }) => (await listOf(key, '/changes')).filter((change) => change.id === id);

@@ -1,7 +1,7 @@
 import { orderSchema } from '@pet-clinic/contracts/orders';
 import { sql } from 'kysely';
 
-import type { ChangeReader } from '../clinic-system';
+import { type ChangeReader, feedOwner } from '../clinic-system';
 import { presentOrder, type StoredOrder } from './read-orders';
 
 type Row = StoredOrder & { changeId: number; owner: unknown };
@@ -10,7 +10,7 @@ type Row = StoredOrder & { changeId: number; owner: unknown };
 export const readOrderChanges: ChangeReader = async ({ db, now }, changeIds) => {
   const { rows } = await sql<Row>`
     select changes.id as change_id, past.*, payment_state('order', past.id) as payment_state,
-      json_build_object('id', users.id, 'name', users.name, 'phone', users.phone) as owner
+      ${feedOwner} as owner
     from changes, orders, jsonb_populate_record(orders, changes.snapshot) past, users
     where changes.id = any (${changeIds}) and orders.id = changes.resource_id and users.id = orders.user_id`.execute(
     db,

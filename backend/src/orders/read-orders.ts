@@ -1,5 +1,4 @@
 import type { Paged, PageQuery } from '@pet-clinic/contracts/common';
-import { epochMs } from '@pet-clinic/contracts/india-time';
 import type { Order } from '@pet-clinic/contracts/orders';
 import { type SelectQueryBuilder, sql } from 'kysely';
 
@@ -7,21 +6,19 @@ import type { Snapshot } from '../common/backend';
 import type { Tables } from '../common/database/tables';
 import { pageById } from '../common/paging';
 import { notFound } from '../common/refusal';
+import { EXPIRED_HOLD, hasRunOut } from '../payments';
 
 export type StoredOrder = Omit<Order, 'canCancel'>;
 
-/** Nothing is written when a hold runs out. It reads as cancelled from that instant. */
 export function presentOrder(order: StoredOrder, now: Date): Order {
   const { status, holdUntil, history } = order;
-  if (!holdUntil || epochMs(holdUntil) > now.getTime()) {
+  if (!holdUntil || !hasRunOut(holdUntil, now)) {
     return { ...order, canCancel: status === 'pending_payment' || status === 'placed' };
   }
   return {
     ...order,
-    status: 'cancelled',
+    ...EXPIRED_HOLD,
     canCancel: false,
-    cancelledBy: 'system',
-    cancelReason: 'hold_expired',
     history: [...history, { status: 'cancelled', at: holdUntil }],
   };
 }

@@ -5,9 +5,9 @@ import { join } from 'node:path';
 import { indiaDate, shiftDate } from '@pet-clinic/contracts/india-time';
 import { expect, inject, onTestFinished, test, vi } from 'vitest';
 
-import { bookingScene, listOf, outcome } from '../../testing/booking-scene';
+import { bookingScene, listOf } from '../../testing/booking-scene';
 import { createDatabaseAt } from '../../testing/postgres';
-import { at, clientFor, ok, World } from '../../testing/world';
+import { at, clientFor, ok, outcome, World } from '../../testing/world';
 import { readSettings } from '../application/settings';
 import { startDemo } from '../application/start-demo';
 import { StandInGateway } from '../demo/gateway';

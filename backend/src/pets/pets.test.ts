@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { refusalOf } from '../../testing/diary-scene';
 import { useTestServer } from '../../testing/test-server';
-import { type Client, ok } from '../../testing/world';
+import { type Client, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 const BRUNO = { name: 'Bruno', species: 'dog' };
@@ -22,7 +21,7 @@ describe('pets', () => {
     ok(await owner.patch(path, { breed: ' ', neutered: true, ownerId: 'someone-else' }));
     expect(await petsOf(owner)).toEqual([{ ...added.body, breed: null, neutered: true }]);
     expect((await owner.delete(path)).status).toBe(204);
-    expect(refusalOf(await owner.get(path))).toBe('404 not_found');
+    expect(outcome(await owner.get(path))).toBe('404 not_found');
     expect(await petsOf(owner)).toEqual([]);
   });
 
@@ -46,11 +45,11 @@ describe('pets', () => {
     const pet = await world.pet(owner);
     const path = `/pets/${pet.id}`;
     for (const reply of [other.get(path), other.patch(path, { name: 'Mine' }), other.delete(path)]) {
-      expect(refusalOf(await reply)).toBe('404 not_found');
+      expect(outcome(await reply)).toBe('404 not_found');
     }
     const withKey = { authorization: `Bearer ${(await world.key()).token}` };
-    expect(refusalOf(await world.api.delete(path))).toBe('401 unauthorized');
-    expect(refusalOf(await world.api.delete(path, undefined, withKey))).toBe('401 unauthorized');
+    expect(outcome(await world.api.delete(path))).toBe('401 unauthorized');
+    expect(outcome(await world.api.delete(path, undefined, withKey))).toBe('401 unauthorized');
     expect([await petsOf(owner), await petsOf(other)]).toEqual([[pet], []]);
   });
 
@@ -81,7 +80,7 @@ describe("an owner's POST", () => {
     expect((await owner.post('/pets', { ...BRUNO, dob: '2099-01-01' }, key)).status).toBe(422);
     const repeats = await Promise.all([1, 2, 3, 4].map(() => owner.post('/pets', BRUNO, key)));
     const changed = await owner.post('/pets', { ...BRUNO, name: 'Max' }, key);
-    expect(refusalOf(changed)).toBe('422 idempotency_mismatch');
+    expect(outcome(changed)).toBe('422 idempotency_mismatch');
 
     const pets = await petsOf(owner);
     expect(pets).toHaveLength(1);

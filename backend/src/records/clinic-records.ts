@@ -1,3 +1,4 @@
+import type { ExternalIdParams } from '@pet-clinic/contracts/clinic-system';
 import type { HealthRecord, RecordPush } from '@pet-clinic/contracts/records';
 
 import { eraseRecord, type Filed, writeRecord } from './write-record';
@@ -7,16 +8,11 @@ import { invalid } from '../common/refusal';
 import { lockName, lockOwner, type UnitOfWork } from '../common/unit-of-work';
 import { requirePet } from '../pets';
 
-interface RecordPath {
-  id: string;
-  externalId: string;
-}
-
 /** Pushes under one external id take turns, so the record stays with the owner that this answers. */
 async function lockPushed(
   unit: UnitOfWork,
   reach: Reach,
-  { id: clinicId, externalId }: RecordPath,
+  { id: clinicId, externalId }: ExternalIdParams,
 ): Promise<(Filed & { ownerId: string }) | undefined> {
   await requireClinic(unit, reach, clinicId);
   await lockName(unit, `record ${clinicId} ${externalId}`);
@@ -46,7 +42,7 @@ async function requireVisitOfPet(
 export async function putClinicRecord(
   unit: UnitOfWork,
   reach: Reach,
-  path: RecordPath,
+  path: ExternalIdParams,
   push: RecordPush,
 ): Promise<HealthRecord> {
   const { id: clinicId, externalId } = path;
@@ -67,7 +63,11 @@ export async function putClinicRecord(
   return writeRecord(unit, reach, placement, push, earlier);
 }
 
-export async function retractClinicRecord(unit: UnitOfWork, reach: Reach, path: RecordPath): Promise<void> {
+export async function retractClinicRecord(
+  unit: UnitOfWork,
+  reach: Reach,
+  path: ExternalIdParams,
+): Promise<void> {
   const record = await lockPushed(unit, reach, path);
   if (!record) return;
   await lockOwner(unit, record.ownerId);

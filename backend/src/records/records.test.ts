@@ -1,9 +1,9 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { bookingScene, listOf, outcome } from '../../testing/booking-scene';
+import { bookingScene, listOf } from '../../testing/booking-scene';
 import { JPEG, PDF, pdfOfSize, PNG } from '../../testing/files';
 import { useTestServer } from '../../testing/test-server';
-import { ok } from '../../testing/world';
+import { ok, outcome } from '../../testing/world';
 import type { Events } from '../common/events';
 import type { Subject } from '../common/subject';
 

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import { bookingScene, DAY, listOf, outcome } from '../../testing/booking-scene';
+import { bookingScene, DAY, listOf } from '../../testing/booking-scene';
 import { useTestServer } from '../../testing/test-server';
-import { at, type Client, ok } from '../../testing/world';
+import { at, type Client, ok, outcome } from '../../testing/world';
 
 const server = useTestServer();
 
