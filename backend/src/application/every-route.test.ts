@@ -113,7 +113,7 @@ async function keepOutsiderOut(route: string, call: Call, outsiders: Call) {
   const before = await stored(guarded);
   for (const trespass of trespasses) {
     const text = await expectRefused([call.caller === 'clinic' ? 403 : 404, 422], route, trespass, token);
-    if (text.includes('"code":"invalid"')) expect.soft(text).toContain('visitId');
+    expect.soft(text, route).toMatch(/"code":"(not_found|forbidden|unknown_file)"|"fields":{"visitId"/);
   }
   if (trespasses.length === 0) {
     const { status, text } = await send(route, outsiders, token);
