@@ -1,15 +1,8 @@
 import type { Invoice } from '@pet-clinic/contracts/invoices';
-import {
-  type QueryKey,
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api/client';
-import { itemsOf, pagedQuery, type Pages } from './api/paged-query';
-import { queryClient } from './api/query-client';
+import { listedItem, pagedQuery } from './api/paged-query';
 import { SAVED_FOR_ACCOUNT } from './api/saved-queries';
 import { downloadFile } from './downloads';
 import { shareFile } from '@/device/downloads';
@@ -18,8 +11,6 @@ import { translator } from '@/i18n';
 export const INVOICES_KEY = ['invoices'] as const;
 
 const invoicePath = (id: string): string => `/invoices/${encodeURIComponent(id)}`;
-const invoiceKey = (id: string): QueryKey => [...INVOICES_KEY, 'one', id];
-const fetchInvoice = (id: string): Promise<Invoice> => api.get(invoicePath(id));
 
 /** For `useInfiniteQuery` and `prefetchInfiniteQuery`. */
 export const invoiceListQuery = pagedQuery<Invoice>({
@@ -28,17 +19,12 @@ export const invoiceListQuery = pagedQuery<Invoice>({
   meta: SAVED_FOR_ACCOUNT,
 });
 
-function listedInvoice(id: string): Invoice | undefined {
-  const pages = queryClient.getQueryData<Pages<Invoice>>(invoiceListQuery.queryKey);
-  return itemsOf(pages).find((invoice) => invoice.id === id);
-}
-
 /** Draws at once from the list, also offline. It keeps no copy of its own, which could be older than the list. */
 export function useInvoice(id: string): UseQueryResult<Invoice> {
   return useQuery({
-    queryKey: invoiceKey(id),
-    queryFn: () => fetchInvoice(id),
-    initialData: () => listedInvoice(id),
+    queryKey: [...INVOICES_KEY, 'one', id],
+    queryFn: () => api.get<Invoice>(invoicePath(id)),
+    initialData: () => listedItem<Invoice>(invoiceListQuery.queryKey, id),
     staleTime: 0,
     gcTime: 0,
   });

@@ -2,7 +2,7 @@ import type { Order } from '@pet-clinic/contracts/orders';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api/client';
-import { itemsOf, pagedQuery, type Pages } from './api/paged-query';
+import { listedItem, pagedQuery } from './api/paged-query';
 import { queryClient } from './api/query-client';
 import { refreshAccountData, SAVED_FOR_ACCOUNT } from './api/saved-queries';
 
@@ -23,10 +23,7 @@ export function useTrackedOrder(id: string): UseQueryResult<Order> {
   return useQuery({
     queryKey: orderKey(id),
     queryFn: () => api.get<Order>(`/orders/${encodeURIComponent(id)}`),
-    initialData: () =>
-      itemsOf(queryClient.getQueryData<Pages<Order>>(orderListQuery.queryKey)).find(
-        (order) => order.id === id,
-      ),
+    initialData: () => listedItem<Order>(orderListQuery.queryKey, id),
     staleTime: 0,
     refetchInterval: ({ state: { data } }) =>
       data && (isOrderOpen(data) || data.paymentState === 'refund_pending') ? TRACK_EVERY_MS : false,

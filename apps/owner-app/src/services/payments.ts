@@ -1,8 +1,9 @@
 import type { Payment, PaymentTarget } from '@pet-clinic/contracts/payments';
-import { MutationObserver, type MutationState, useMutationState } from '@tanstack/react-query';
+import { type MutationState, useMutationState } from '@tanstack/react-query';
 
 import { api } from './api/client';
 import { RequestFailure } from './api/failure';
+import { startLastingMutation } from './api/lasting-mutation';
 import { queryClient } from './api/query-client';
 import { isAccountQuery } from './api/saved-queries';
 import { onSignOut } from '@/context/session';
@@ -14,7 +15,7 @@ const attemptKey = ({ purpose, refId }: PaymentTarget): string[] => ['payment', 
 
 onSignOut(() => queryClient.getMutationCache().clear());
 
-/** Reloads whatever a payment can settle: visits and the seats behind them. */
+/** Reloads whatever a payment can settle, and lets a reload that is under way finish. */
 export const refreshPayables = (): Promise<void> =>
   queryClient.invalidateQueries({ predicate: isAccountQuery }, { cancelRefetch: false });
 
@@ -24,18 +25,13 @@ export const refreshPayables = (): Promise<void> =>
  * under the same idempotency key.
  */
 export function startPayment(target: PaymentTarget): void {
-  const mutationKey = attemptKey(target);
-  if (queryClient.isMutating({ mutationKey }) > 0) return;
-  new MutationObserver(queryClient, {
-    mutationKey,
+  startLastingMutation({
+    mutationKey: attemptKey(target),
     mutationFn: () => api.post<Payment>('/payments', target),
     retry: (checks, error) => checks < MAX_CHECKS && error instanceof RequestFailure && error.isUnanswered,
     retryDelay: PAYMENT_CHECK_MS,
     onSettled: refreshPayables,
-  })
-    .mutate()
-    // The outcome is read through `usePaymentAttempt`.
-    .catch(() => undefined);
+  });
 }
 
 /** The latest attempt to pay for this item since the app was opened. */

@@ -5,10 +5,11 @@ import {
   RECEIPT_USED,
 } from '@pet-clinic/contracts/membership';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { MutationObserver, type MutationState, useMutationState } from '@tanstack/react-query';
+import { type MutationState, useMutationState } from '@tanstack/react-query';
 
 import { api } from './api/client';
 import { failedWith } from './api/failure';
+import { startLastingMutation } from './api/lasting-mutation';
 import { queryClient } from './api/query-client';
 import { refreshAccountData } from './api/saved-queries';
 import { currentCredentials } from '@/context/session';
@@ -55,13 +56,8 @@ async function buy(accountId: string, planId: string): Promise<PurchaseState> {
   return redeem(accountId, purchase);
 }
 
-/** One attempt runs at a time. It outlives the screen that starts it, and is read through `usePurchaseState`. */
-function attempt(mutationFn: () => Promise<PurchaseState>): void {
-  if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0) return;
-  new MutationObserver(queryClient, { mutationKey: MUTATION_KEY, mutationFn })
-    .mutate()
-    .catch(() => undefined);
-}
+const attempt = (mutationFn: () => Promise<PurchaseState>): void =>
+  startLastingMutation({ mutationKey: MUTATION_KEY, mutationFn });
 
 /** Never charges while an earlier purchase is unconfirmed: it completes that one instead. */
 export const buyPlan = (accountId: string, planId: string): void => attempt(() => buy(accountId, planId));

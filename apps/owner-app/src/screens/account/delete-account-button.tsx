@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { space } from '@/design/tokens';
+import { useConfirmation } from '@/hooks/use-confirmation';
 import { useDeleteAccount } from '@/services/session';
 
 const CONSEQUENCES = [
@@ -18,14 +19,7 @@ const CONSEQUENCES = [
 
 export function DeleteAccountButton(): ReactElement {
   const { t } = useTranslation();
-  const deletion = useDeleteAccount();
-  const [isAsking, setAsking] = useState(false);
-
-  function keepAccount(): void {
-    setAsking(false);
-    deletion.reset();
-  }
-
+  const { ask, dialog } = useConfirmation(useDeleteAccount());
   return (
     <>
       <Button
@@ -33,23 +27,17 @@ export function DeleteAccountButton(): ReactElement {
         icon="delete"
         label={t('account.deletion.action')}
         needsNetwork
-        onPress={() => setAsking(true)}
+        onPress={ask}
       />
       <Dialog
-        visible={isAsking}
+        {...dialog}
         title={t('account.deletion.title')}
         message={t('account.deletion.message')}
         confirmLabel={t('account.deletion.confirm')}
         cancelLabel={t('account.deletion.keep')}
-        destructive
-        needsNetwork
-        busy={deletion.isPending}
-        error={deletion.error}
-        onConfirm={() => deletion.mutate()}
-        onCancel={keepAccount}
       >
         {/* A refusal takes the list's place, so that it is in view on a small phone. */}
-        {!deletion.error &&
+        {!dialog.error &&
           CONSEQUENCES.map(([subject, icon]) => (
             <View key={subject} style={styles.line}>
               <Icon name={icon} />

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddressForm } from './address-form';
@@ -9,6 +9,7 @@ import { QueryView } from '@/components/foundation/query-view';
 import { Screen } from '@/components/foundation/screen';
 import { leaveScreen } from '@/components/foundation/title-bar';
 import { Button } from '@/components/ui/button';
+import { useConfirmation } from '@/hooks/use-confirmation';
 import { useAddressList, useDeleteAddress } from '@/services/addresses';
 
 export function EditAddressScreen(): ReactElement {
@@ -16,13 +17,8 @@ export function EditAddressScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const list = useAddressList();
   const remove = useDeleteAddress(id);
-  const [isAsking, setAsking] = useState(false);
+  const { ask, dialog } = useConfirmation(remove, leaveScreen);
   const address = list.data?.find((saved) => saved.id === id);
-
-  function keep(): void {
-    remove.reset();
-    setAsking(false);
-  }
 
   if (!address) {
     return (
@@ -42,25 +38,19 @@ export function EditAddressScreen(): ReactElement {
     );
   }
   return (
-    <AddressForm address={address} onSaved={leaveScreen} isDiscarding={isAsking}>
+    <AddressForm address={address} onSaved={leaveScreen} isDiscarding={dialog.visible}>
       <Button
         variant="dangerOutline"
         icon="delete"
         label={t('addresses.remove.action')}
         needsNetwork
-        onPress={() => setAsking(true)}
+        onPress={ask}
       />
       <Dialog
-        visible={isAsking}
+        {...dialog}
         title={t('addresses.remove.title', { label: address.label })}
         message={t('addresses.remove.message')}
         confirmLabel={t('common.delete')}
-        destructive
-        needsNetwork
-        busy={remove.isPending}
-        error={remove.error}
-        onConfirm={() => remove.mutate(undefined, { onSuccess: leaveScreen })}
-        onCancel={keep}
       />
     </AddressForm>
   );

@@ -3,17 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InvoiceDetail } from './invoice-detail';
-import { QueryFallback } from '@/components/foundation/query-fallback';
-import { Screen } from '@/components/foundation/screen';
+import { QueryScreen } from '@/components/foundation/query-screen';
 import { useInvoice } from '@/services/invoices';
 
 export function InvoiceScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useInvoice(useLocalSearchParams<{ id: string }>().id);
-  if (query.data) return <InvoiceDetail invoice={query.data} />;
   return (
-    <Screen title={t('invoices.one')}>
-      <QueryFallback query={query} />
-    </Screen>
+    <QueryScreen title={t('invoices.one')} query={query}>
+      {(invoice) => <InvoiceDetail invoice={invoice} />}
+    </QueryScreen>
   );
 }

@@ -1,21 +1,16 @@
 import { rupeeText } from '@pet-clinic/contracts/money';
 import type { Order } from '@pet-clinic/contracts/orders';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/foundation/dialog';
 import { Button } from '@/components/ui/button';
+import { useConfirmation } from '@/hooks/use-confirmation';
 import { useCancelOrder } from '@/services/orders';
 
 export function CancelOrderButton({ order, disabled }: { order: Order; disabled: boolean }): ReactElement {
   const { t } = useTranslation();
-  const cancel = useCancelOrder(order.id);
-  const [isAsking, setAsking] = useState(false);
-
-  function ask(): void {
-    cancel.reset();
-    setAsking(true);
-  }
+  const { ask, dialog } = useConfirmation(useCancelOrder(order.id));
 
   // The dialog stays when a refusal shows that the order has moved on, so that the owner can read why.
   return (
@@ -30,7 +25,7 @@ export function CancelOrderButton({ order, disabled }: { order: Order; disabled:
         />
       )}
       <Dialog
-        visible={isAsking}
+        {...dialog}
         title={t('orders.cancel.title')}
         message={
           order.paymentState === 'paid'
@@ -39,12 +34,6 @@ export function CancelOrderButton({ order, disabled }: { order: Order; disabled:
         }
         confirmLabel={t('orders.cancel.confirm')}
         cancelLabel={t('orders.cancel.keep')}
-        destructive
-        needsNetwork
-        busy={cancel.isPending}
-        error={cancel.error}
-        onConfirm={() => cancel.mutate(undefined, { onSuccess: () => setAsking(false) })}
-        onCancel={() => setAsking(false)}
       />
     </>
   );

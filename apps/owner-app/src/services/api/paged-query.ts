@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import { api } from './client';
+import { queryClient } from './query-client';
 
 export type Pages<Item> = InfiniteData<Paged<Item>>;
 export type PagedOptions<Item> = UseInfiniteQueryOptions<
@@ -38,4 +39,12 @@ export function pagedQuery<Item>({ queryKey, path, params, meta }: PagedSource):
 
 export function itemsOf<Item>(data: Pages<Item> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** An item from any loaded list under this key, so that its own screen can draw at once, also offline. */
+export function listedItem<Item extends { id: string }>(queryKey: QueryKey, id: string): Item | undefined {
+  return queryClient
+    .getQueriesData<Pages<Item>>({ queryKey })
+    .flatMap(([, pages]) => itemsOf(pages))
+    .find((item) => item.id === id);
 }
