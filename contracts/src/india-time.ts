@@ -30,6 +30,3 @@ export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as con
 type Weekday = (typeof WEEKDAYS)[number];
 
 export const weekdayOf = (date: string): Weekday => WEEKDAYS[(new Date(date).getUTCDay() + 6) % 7] as Weekday;
-
-/** "2027-01-07 at 10:30", for messages that the server writes. */
-export const indiaMomentText = (moment: Moment): string => `${indiaDate(moment)} at ${indiaClock(moment)}`;

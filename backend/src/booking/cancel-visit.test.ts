@@ -90,7 +90,7 @@ test('deleting an account waits for a visit that is too near, then refunds the r
   await owner.bookPaid('14:00');
   await server.world.setNow(JUST_TOO_LATE);
   const { body } = await owner.delete('/me');
-  expect(body).toMatchObject({ code: 'too_late', message: expect.stringContaining(`${DAY} at 10:30`) });
+  expect(body).toMatchObject({ code: 'too_late', message: expect.stringMatching(/2 Mar,? 10:30\sam IST/) });
   expect(await booked()).toEqual([1, 1]);
 
   await server.world.setNow(at(DAY, '10:30'));

@@ -1,10 +1,10 @@
-import { indiaMomentText } from '@pet-clinic/contracts/india-time';
 import type { Visit } from '@pet-clinic/contracts/visits';
 import { sql } from 'kysely';
 
 import { cancelAndRefund } from './cancel-visit';
 import { upcomingVisitsOf } from './read-visits';
 import { requireChangeable } from './require-changeable';
+import { indiaMomentText } from '../common/moment-text';
 import { invalid, Refusal } from '../common/refusal';
 import type { Reactions, UnitOfWork } from '../common/unit-of-work';
 
@@ -43,7 +43,7 @@ export const reactions: Reactions = {
       .sort()
       .at(-1);
     if (possibleAt) {
-      const message = `A visit can no longer be cancelled. You can delete your account after it ends, on ${indiaMomentText(possibleAt)} IST.`;
+      const message = `A visit can no longer be cancelled. You can delete your account after it ends, on ${indiaMomentText(possibleAt)}.`;
       throw new Refusal(422, 'too_late', message, { possibleAt });
     }
     await cancelAll(unit, visits, 'account_deleted');

@@ -1,15 +1,16 @@
-import { epochMs, indiaMomentText } from '@pet-clinic/contracts/india-time';
+import { epochMs } from '@pet-clinic/contracts/india-time';
 
 import { cancelAndRefundOrder } from './cancel-order';
 import { ordersOf } from './read-orders';
 import type { Events } from '../common/events';
+import { indiaMomentText } from '../common/moment-text';
 import { Refusal } from '../common/refusal';
 import type { UnitOfWork } from '../common/unit-of-work';
 
 function stillOnItsWay(promisedBy: string, now: Date): Refusal {
   const message = 'An order can no longer be cancelled. You can delete your account once it is delivered';
   return epochMs(promisedBy) > now.getTime()
-    ? new Refusal(422, 'too_late', `${message}, which is due on ${indiaMomentText(promisedBy)} IST.`, {
+    ? new Refusal(422, 'too_late', `${message}, which is due on ${indiaMomentText(promisedBy)}.`, {
         possibleAt: promisedBy,
       })
     : new Refusal(422, 'too_late', `${message}.`);
