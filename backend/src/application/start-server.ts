@@ -6,7 +6,7 @@ import type { Settings } from './settings';
 import type { Backend, Mode } from '../common/backend';
 import { openDatabase } from '../common/database/open';
 import type { Database } from '../common/database/tables';
-import { vacuumEmbedded } from '../common/database/vacuum';
+import { analyseGrownTables, vacuumEmbedded } from '../common/database/vacuum';
 
 export interface RunningServer {
   url: string;
@@ -37,7 +37,10 @@ export async function startServer(
     const close = gracefulCloserOf(app);
     const url = await app.listen({ port, host, backlog: 4096 });
     const jobs = subjects.flatMap((subject) => subject.jobs ?? []);
-    const stopJobs = startJobs(backend, settings.databaseUrl ? jobs : [...jobs, vacuumEmbedded]);
+    const stopJobs = startJobs(
+      backend,
+      settings.databaseUrl ? jobs : [...jobs, vacuumEmbedded, analyseGrownTables],
+    );
     return { url, backend, stop: () => Promise.all([close(), stopJobs()]).then(() => db.destroy()) };
   } catch (error) {
     await db.destroy();

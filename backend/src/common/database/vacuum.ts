@@ -15,3 +15,19 @@ export const vacuumEmbedded: Job = {
     await sql`checkpoint`.execute(db);
   },
 };
+
+/**
+ * A query keeps the plan made for its table's last known size, and the plan for an empty table reads it whole.
+ * Analysing a table has those plans made again.
+ */
+export const analyseGrownTables: Job = {
+  name: 'analyse grown tables',
+  everyMs: 5_000,
+  async run({ db }) {
+    const { rows } = await sql<{ name: string }>`
+      select relname as name from pg_class
+      where relnamespace = 'public'::regnamespace and relkind = 'r'
+        and pg_relation_size(oid) / current_setting('block_size')::int > 2 * relpages + 4`.execute(db);
+    for (const { name } of rows) await sql`analyze ${sql.id(name)}`.execute(db);
+  },
+};
