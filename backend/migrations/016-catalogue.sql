@@ -26,6 +26,9 @@ create index on products ((-arrival), id) include (terms, lowest_paise, arrival)
 -- The planner makes that choice from how common each term is, so it is told about many of them.
 alter table products alter terms set statistics 300;
 
+-- The list of brands steps through this one, reading one product of each kind.
+create index on products (brand, category, species) where not retired;
+
 -- Rows are never deleted, since orders name them. Lock several in sku order.
 create table variants (
   sku id primary key,

@@ -6,7 +6,6 @@ import * as z from 'zod';
 import type { Reach } from './reach';
 import { type Backend, type Snapshot, snapshotOf } from '../common/backend';
 import { readCursor, writeCursor } from '../common/paging';
-import { lockName, transact, type UnitOfWork } from '../common/unit-of-work';
 
 /** Turns rows of `changes`, given by id, into the `data` of their feed items, keyed by that id. */
 export type ChangeReader = (snapshot: Snapshot, changeIds: number[]) => Promise<Map<number, Change['data']>>;
@@ -22,18 +21,30 @@ export const feedOwner = sql`json_build_object('id', users.id, 'name', users.nam
 
 const positionSchema = z.tuple([z.int().min(0)]);
 
-/** Numbers the changes that have committed since the last reader came, and answers the last position. */
-async function numberNewChanges(unit: UnitOfWork): Promise<number> {
-  await lockName(unit, 'changes');
-  const { last } = await unit.db
-    .selectFrom('changes')
-    .select(sql<number>`coalesce(max(position), 0)`.as('last'))
-    .executeTakeFirstOrThrow();
-  const { numAffectedRows } = await sql`
-    update changes set position = ${last} + waiting.rank
-    from (select id, row_number() over (order by id) as rank from changes where position is null) waiting
-    where changes.id = waiting.id`.execute(unit.db);
-  return last + Number(numAffectedRows);
+interface ChangeRow {
+  id: number;
+  position: number;
+  type: Change['type'];
+  resourceId: string;
+}
+
+/** A clinic's changes come from its own indexes, so a quiet clinic does not read through everyone else's. */
+async function changesBetween(
+  { db }: Backend,
+  { clinicId }: Reach,
+  after: number,
+  end: number,
+  limit: number,
+): Promise<ChangeRow[]> {
+  const audiences =
+    clinicId === null ? [sql`true`] : [sql`clinic_ids[1] = ${clinicId}`, sql`clinic_ids[2] = ${clinicId}`];
+  const runs = audiences.map(
+    (audience) => sql`(
+      select id, position, type, resource_id from changes
+      where ${audience} and position > ${after} and position <= ${end} order by position limit ${limit})`,
+  );
+  const page = sql<ChangeRow>`select * from (${sql.join(runs, sql` union all `)}) found order by position limit ${limit}`;
+  return (await page.execute(db)).rows;
 }
 
 export async function readChanges(
@@ -42,16 +53,10 @@ export async function readChanges(
   { cursor, limit }: PageQuery,
 ): Promise<ChangesPage> {
   const [after] = readCursor(cursor, positionSchema) ?? [0];
-  const end = await transact(backend, numberNewChanges);
-  const rows = await backend.db
-    .selectFrom('changes')
-    .select(['id', 'position', 'type', 'resourceId'])
-    .where('position', '>', after)
-    .where('position', '<=', end)
-    .$if(reach.clinicId !== null, (query) => query.where(sql<boolean>`${reach.clinicId} = any (clinic_ids)`))
-    .orderBy('position')
-    .limit(limit)
-    .execute();
+  const { end } = await backend.db
+    .selectNoFrom(sql<number>`number_new_changes()`.as('end'))
+    .executeTakeFirstOrThrow();
+  const rows = await changesBetween(backend, reach, after, end, limit);
 
   const dataById = new Map<number, Change['data']>();
   for (const [type, read] of backend.subjects.flatMap((subject) =>
