@@ -33,7 +33,7 @@ export function InvoiceSummary({ invoice, amount }: { invoice: Invoice; amount?:
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
-  money: { alignItems: 'flex-end', gap: space.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  words: { flexGrow: 1 },
+  money: { marginLeft: 'auto', alignItems: 'flex-end', gap: space.xs },
 });

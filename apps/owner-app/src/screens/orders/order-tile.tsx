@@ -45,6 +45,8 @@ export function OrderTile({ order }: { order: Order }): ReactElement {
 const styles = StyleSheet.create({
   foot: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
     justifyContent: 'space-between',
     paddingTop: space.md,
     paddingBottom: space.xs,

@@ -1,13 +1,15 @@
 import { PRODUCT_CATEGORIES, type ProductCategory } from '@pet-clinic/contracts/catalogue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { openListing } from './shop-filters';
 import { Card } from '@/components/ui/card';
 import { RoundIcon } from '@/components/ui/round-icon';
 import { Text } from '@/components/ui/text';
 import { space, type Tint } from '@/design/tokens';
+
+const MIN_TILE_WIDTH = 84;
 
 const TINTS: Record<ProductCategory, Tint> = {
   food: 'primary',
@@ -20,6 +22,7 @@ const TINTS: Record<ProductCategory, Tint> = {
 
 export function CategoryTiles(): ReactElement {
   const { t } = useTranslation();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.grid}>
       {PRODUCT_CATEGORIES.map((category) => (
@@ -27,7 +30,7 @@ export function CategoryTiles(): ReactElement {
           key={category}
           label={t(`shop.category.${category}`)}
           onPress={() => openListing({ category })}
-          style={styles.tile}
+          style={[styles.tile, { minWidth }]}
         >
           <RoundIcon name={category} tint={TINTS[category]} />
           <Text variant="caption" centered>

@@ -1,7 +1,7 @@
 import type { Collection } from '@pet-clinic/contracts/catalogue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ProductTile } from './product-tile';
 import { openListing } from './shop-filters';
@@ -10,8 +10,13 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { space } from '@/design/tokens';
 
+const TILE_WIDTH = 156;
+
 export function CollectionRail({ id, name, description, products }: Collection): ReactElement {
   const { t } = useTranslation();
+  const screen = useWindowDimensions();
+  // Tiles widen with the text, but the next one always shows its edge.
+  const width = Math.min(TILE_WIDTH * screen.fontScale, screen.width * 0.75);
   return (
     <View>
       <SectionTitle
@@ -29,7 +34,7 @@ export function CollectionRail({ id, name, description, products }: Collection):
       ) : null}
       <ChipRow>
         {products.map((product) => (
-          <View key={product.id} style={styles.place}>
+          <View key={product.id} style={[styles.place, { width }]}>
             <ProductTile product={product} />
           </View>
         ))}
@@ -38,4 +43,4 @@ export function CollectionRail({ id, name, description, products }: Collection):
   );
 }
 
-const styles = StyleSheet.create({ place: { width: 156, paddingVertical: space.md } });
+const styles = StyleSheet.create({ place: { paddingVertical: space.md } });
