@@ -1,12 +1,15 @@
-import { indiaDate, indiaInstant } from '@pet-clinic/contracts/india-time';
+import { indiaDate } from '@pet-clinic/contracts/india-time';
 import type { Page } from '@playwright/test';
 
 import type { DemoControls } from './support/demo-controls';
 import { expect, test } from './support/fixtures';
 import { button, checkScreen, shown } from './support/screen-checks';
 import { HOME } from '../backend/testing/shop-scene';
+import { at } from '../backend/testing/world';
 
-const today = (clock: string) => indiaInstant(indiaDate(Date.now()), clock).toISOString();
+// Fixed at the start, so that a run that crosses midnight stays on one day.
+const TODAY = indiaDate(Date.now());
+const today = (clock: string) => at(TODAY, clock);
 
 /** Pushes a product with one pack, whose SKU is its id. Pushing it again changes it. */
 async function shelve(demo: DemoControls, id: string, name: string, pricePaise: number, stock: number) {
@@ -51,6 +54,9 @@ test('Acceptance check 6: Unserved pincode', async ({ page, owner, demo }) => {
   await page.getByRole('radio', { name: /^Farm/ }).click();
   await page.goto('/shop');
   await expect(shown(page, 'Delivery not available here')).toBeVisible();
+  await button(page, 'Use another address').click();
+  await page.getByRole('radio', { name: /^Home/ }).click();
+  await expect(shown(page, 'Delivery not available here')).toBeHidden();
 
   await page.goto('/addresses');
   await button(page, /^Farm/).click();
@@ -65,6 +71,7 @@ test('Acceptance check 6: Unserved pincode', async ({ page, owner, demo }) => {
 });
 
 test('Acceptance check 7: Delivery promise', async ({ page, owner, demo }) => {
+  await page.clock.install();
   await demo.setClock(today('21:00'));
   await owner.api.post('/addresses', HOME);
   await shelve(demo, 'oats', 'Oat Bites', 22_500, 3);
@@ -105,6 +112,12 @@ test('Acceptance check 7: Delivery promise', async ({ page, owner, demo }) => {
   await button(page, 'Keep it').click();
   await expect(shown(page, /, 2:20 pm/)).toBeVisible();
   await expect(button(page, 'Cancel order')).toBeHidden();
+
+  await demo.setClock(today('15:10'));
+  await shop.post(`/clinic-system/orders/${items[0].id}/status`, { status: 'delivered' });
+  await page.clock.fastForward(15_000);
+  await expect(shown(page, /, 3:10 pm/)).toBeVisible();
+  await expect(button(page, 'Add these to cart')).toBeVisible();
 });
 
 test('Acceptance check 11: Failed payment', async ({ page, owner, demo }) => {

@@ -1,4 +1,9 @@
-import type { NewOrder, ShortLine, WantedLine } from '@pet-clinic/contracts/orders';
+import {
+  MAX_ORDER_LINES,
+  type NewOrder,
+  type ShortLine,
+  type WantedLine,
+} from '@pet-clinic/contracts/orders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -50,6 +55,8 @@ const replaced = (lines: CartEntry[], changed: CartEntry[]): CartEntry[] => [
 
 export const qtyOf = (lines: WantedLine[], sku: string): number =>
   lines.find((line) => line.sku === sku)?.qty ?? 0;
+
+export const isCartFull = (lines: WantedLine[]): boolean => lines.length >= MAX_ORDER_LINES;
 
 /** Adds these lines or sets their quantities. A quantity of 0 removes its line. */
 export const putInCart = (...entries: CartEntry[]): void =>

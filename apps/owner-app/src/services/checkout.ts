@@ -68,5 +68,7 @@ async function sendOnce(wanted: NewOrder): Promise<Order> {
   }
 }
 
+export type OrderSending = UseMutationResult<Order, Error, NewOrder>;
+
 /** While an earlier order is unanswered, this asks for that one again instead. */
-export const useSendOrder = (): UseMutationResult<Order, Error, NewOrder> => useOrderChange(sendOnce);
+export const useSendOrder = (): OrderSending => useOrderChange(sendOnce);

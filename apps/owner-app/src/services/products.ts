@@ -10,23 +10,34 @@ import {
 
 import { api } from './api/client';
 import { RequestFailure } from './api/failure';
-import { pagedQuery, type Pages } from './api/paged-query';
+import { listedItem, pagedQuery, type Pages } from './api/paged-query';
+import { queryClient } from './api/query-client';
 
 const PAGE_SIZE = 24;
 // Every search leaves a list behind, so these are not kept for the whole session as other data is.
 const gcTime = 5 * MINUTE_MS;
+
+const LISTS_KEY = ['products', 'list'];
+const COLLECTIONS_KEY = ['products', 'collections'];
 
 export type ProductFilters = Omit<ProductQuery, 'cursor' | 'limit'>;
 
 export function useProducts(filters: ProductFilters): UseInfiniteQueryResult<Pages<Product>> {
   const params = { ...filters, limit: PAGE_SIZE };
   return useInfiniteQuery({
-    ...pagedQuery<Product>({ queryKey: ['products', 'list', params], path: '/products', params }),
+    ...pagedQuery<Product>({ queryKey: [...LISTS_KEY, params], path: '/products', params }),
     gcTime,
   });
 }
 
-/** Its data is null once the product is no longer on sale. */
+const tiledProduct = (id: string): Product | undefined =>
+  listedItem<Product>(LISTS_KEY, id) ??
+  queryClient
+    .getQueryData<Collection[]>(COLLECTIONS_KEY)
+    ?.flatMap(({ products }) => products)
+    .find((product) => product.id === id);
+
+/** Draws at once from its tile. Its data is null once the product is no longer on sale. */
 export function useProduct(id: string): UseQueryResult<Product | null> {
   return useQuery({
     queryKey: ['products', 'one', id],
@@ -36,6 +47,7 @@ export function useProduct(id: string): UseQueryResult<Product | null> {
         .catch((error: unknown) =>
           error instanceof RequestFailure && error.status === 404 ? null : Promise.reject(error),
         ),
+    placeholderData: () => tiledProduct(id),
     staleTime: 0,
     gcTime,
   });
@@ -43,7 +55,7 @@ export function useProduct(id: string): UseQueryResult<Product | null> {
 
 export function useCollections(): UseQueryResult<Collection[]> {
   return useQuery({
-    queryKey: ['products', 'collections'],
+    queryKey: COLLECTIONS_KEY,
     queryFn: async () => (await api.get<WholeList<Collection>>('/collections')).items,
   });
 }

@@ -1,4 +1,4 @@
-import { MAX_LINE_QTY, MAX_ORDER_LINES } from '@pet-clinic/contracts/orders';
+import { MAX_LINE_QTY } from '@pet-clinic/contracts/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { putInCart, qtyOf, useSavedCart } from '@/context/cart';
+import { isCartFull, putInCart, qtyOf, useSavedCart } from '@/context/cart';
 import { themedStyles } from '@/design/theme';
 import { corner } from '@/design/tokens';
 
@@ -46,12 +46,12 @@ export function AddToCart({ sku, name, stock }: Props): ReactElement {
       </View>
     );
   }
-  const obstacle = stock === 0 ? 'soldOut' : lines.length >= MAX_ORDER_LINES && 'full';
+  const obstacle = stock === 0 ? 'soldOut' : isCartFull(lines) && 'full';
   return (
     <Button
       compact
       variant={obstacle ? 'outline' : 'primary'}
-      label={obstacle ? t(`cart.${obstacle}`, { count: MAX_ORDER_LINES }) : t('cart.add')}
+      label={obstacle ? t(`cart.${obstacle}`) : t('cart.add')}
       accessibilityLabel={obstacle ? undefined : t('cart.addNamed', { name })}
       disabled={Boolean(obstacle)}
       onPress={() => step(1)}

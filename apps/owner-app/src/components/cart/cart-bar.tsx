@@ -1,14 +1,25 @@
+import { MAX_ORDER_LINES } from '@pet-clinic/contracts/orders';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { useCartSize } from '@/context/cart';
+import { Text } from '@/components/ui/text';
+import { isCartFull, useCartSize, useSavedCart } from '@/context/cart';
 
-/** For a screen's footer. Give `footer={useCartSize() > 0 && <CartBar />}`, so that an empty cart leaves no bar. */
-export function CartBar(): ReactElement | null {
+/** The footer of a shop screen, while the cart holds something. */
+export function CartBar(): ReactElement {
   const { t } = useTranslation();
   const count = useCartSize();
-  if (count === 0) return null;
-  return <Button icon="cart" label={t('cart.view', { count })} onPress={() => router.push('/cart')} />;
+  const isFull = isCartFull(useSavedCart().lines);
+  return (
+    <>
+      <Button icon="cart" label={t('cart.view', { count })} onPress={() => router.push('/cart')} />
+      {isFull && (
+        <Text variant="small" color="muted" centered>
+          {t('cart.limit', { count: MAX_ORDER_LINES })}
+        </Text>
+      )}
+    </>
+  );
 }

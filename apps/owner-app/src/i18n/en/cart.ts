@@ -6,7 +6,9 @@ export const cart = {
   fewer: 'One less {{name}}',
   remove: 'Remove {{name}} from cart',
   soldOut: 'Out of stock',
-  full: 'Cart is full: {{count}} products',
+  full: 'Cart is full',
+  limit: 'A cart holds at most {{count}} products.',
+  offline: 'Your cart is saved. Its total will show when you are connected again.',
   view_one: 'View cart · {{count}} item',
   view_other: 'View cart · {{count}} items',
   empty: { title: 'Your cart is empty', message: 'Add food, treats or supplies from the shop.' },
@@ -14,7 +16,8 @@ export const cart = {
   onlyLeft: 'Only {{count}} left',
   unserved: {
     title: 'Delivery not available here',
-    message: 'We do not deliver to {{place}} yet. Use an address in an area that we serve.',
+    message: 'We do not deliver to {{place}} yet.',
+    action: 'Use another address',
   },
   cuts: {
     title: 'Your cart has changed',

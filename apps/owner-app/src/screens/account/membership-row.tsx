@@ -11,13 +11,16 @@ import { liveTerms, useMemberships } from '@/services/memberships';
 export function MembershipRow(): ReactElement {
   const { t } = useTranslation();
   const today = indiaDate(useNow());
-  const last = liveTerms(useMemberships().data ?? [], today).at(-1);
+  const terms = useMemberships().data;
+  const last = liveTerms(terms ?? [], today).at(-1);
   return (
     <ListRow
       icon="membership"
       tint="warning"
       title={t('membership.title')}
-      subtitle={last ? t('account.memberUntil', { date: dateText(last.end) }) : t('account.notMember')}
+      subtitle={
+        last ? t('account.memberUntil', { date: dateText(last.end) }) : terms && t('account.notMember')
+      }
       onPress={() => router.push('/membership')}
     />
   );

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/failure-notice';
 import { FormText } from '@/components/ui/form-text';
 import { LeaveGuard } from '@/components/ui/leave-guard';
-import { useSaveAddress } from '@/services/addresses';
+import { useAddressList, useSaveAddress } from '@/services/addresses';
 import { useDeliveryOffer } from '@/services/delivery';
 import { useOwner } from '@/services/profile';
 
@@ -27,9 +27,11 @@ export function AddressForm({ address, onSaved, isDiscarding, children }: Props)
   const { t } = useTranslation();
   const save = useSaveAddress(address?.id);
   const ownCity = useOwner().data?.city ?? '';
+  const home = t('addresses.home');
+  const hasHome = useAddressList().data?.some(({ label }) => label === home);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(newAddressSchema),
-    defaultValues: address ?? { label: t('addresses.home'), line1: '', pincode: '', city: ownCity },
+    defaultValues: address ?? { label: hasHome ? '' : home, line1: '', pincode: '', city: ownCity },
   });
   const pincode = pincodeSchema.safeParse(useWatch({ control, name: 'pincode' })).data;
   const offer = useDeliveryOffer(pincode).data;
@@ -53,6 +55,7 @@ export function AddressForm({ address, onSaved, isDiscarding, children }: Props)
         control={control}
         name="line1"
         label={t('addresses.line1')}
+        multiline
         autoComplete="street-address"
         autoCapitalize="words"
       />

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Checkout } from './checkout';
 import { StockCuts } from './stock-cuts';
+import { UnconfirmedOrder } from './unconfirmed-order';
 import { Placeholder } from '@/components/foundation/placeholder';
 import { Screen } from '@/components/foundation/screen';
-import { Button } from '@/components/ui/button';
-import { FailureNotice } from '@/components/ui/failure-notice';
 import { useSavedCart } from '@/context/cart';
 import { useSendOrder } from '@/services/checkout';
 import { startPayment } from '@/services/payments';
@@ -31,29 +30,7 @@ export function CartScreen(): ReactElement {
   }
 
   if (sent && !(isPaying && sending.isPending)) {
-    return (
-      <Screen
-        title={t('cart.title')}
-        footer={
-          <>
-            <FailureNotice error={sending.error} />
-            <Button
-              label={t('cart.unconfirmed.action')}
-              busy={sending.isPending}
-              needsNetwork
-              onPress={() => send(sent.order, false)}
-            />
-          </>
-        }
-      >
-        <Placeholder
-          icon="warning"
-          tint="warning"
-          title={t('cart.unconfirmed.title')}
-          message={t('cart.unconfirmed.message')}
-        />
-      </Screen>
-    );
+    return <UnconfirmedOrder sending={sending} onCheck={() => send(sent.order, false)} />;
   }
   if (lines.length > 0) {
     return <Checkout sending={sending} onPay={(order) => send(order, true)} />;

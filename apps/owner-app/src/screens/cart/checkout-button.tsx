@@ -1,46 +1,46 @@
 import { rupeeText } from '@pet-clinic/contracts/money';
 import type { NewOrder, ShopQuote } from '@pet-clinic/contracts/orders';
-import { router } from 'expo-router';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addCartAddress } from '@/components/cart/address-sheet';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/failure-notice';
 import { Notice } from '@/components/ui/notice';
 import { useSavedCart } from '@/context/cart';
 import { useDestination } from '@/hooks/use-destination';
+import { useOnline } from '@/hooks/use-online';
 import { useAddressList } from '@/services/addresses';
 import { RequestFailure } from '@/services/api/failure';
-import { type useSendOrder, wantedLines } from '@/services/checkout';
+import { type OrderSending, wantedLines } from '@/services/checkout';
 import { useServerConfig } from '@/services/config';
 
 interface Props {
-  /** Left out until the cart as it now stands has been priced. */
-  quote?: ShopQuote;
-  sending: ReturnType<typeof useSendOrder>;
+  pricing: UseQueryResult<ShopQuote>;
+  sending: OrderSending;
   onPay: (order: NewOrder) => void;
 }
 
 /** The next step towards paying, or what stands in its way. */
-export function CheckoutButton({ quote, sending: { error, isPending }, onPay }: Props): ReactElement {
+export function CheckoutButton({ pricing, sending: { error, isPending }, onPay }: Props): ReactElement {
   const { t } = useTranslation();
   const { address, unservedPlace } = useDestination();
   const { cuts } = useSavedCart();
   const hasNoAddress = useAddressList().data?.length === 0;
+  const isUnavailable = useServerConfig().data?.onlinePayment === false;
+  const isOnline = useOnline();
+  const quote = pricing.isPlaceholderData ? undefined : pricing.data;
 
-  if (useServerConfig().data?.onlinePayment === false) {
+  if (pricing.error && !quote && isOnline)
+    return <FailureNotice error={pricing.error} onRetry={pricing.refetch} />;
+  if (isUnavailable) {
     return (
       <Notice tint="warning" title={t('cart.unavailable.title')} message={t('cart.unavailable.message')} />
     );
   }
   if (hasNoAddress) {
-    return (
-      <Button
-        label={t('addresses.add')}
-        needsNetwork
-        onPress={() => router.push('/addresses/new?for=cart')}
-      />
-    );
+    return <Button label={t('addresses.add')} needsNetwork onPress={addCartAddress} />;
   }
 
   // A refusal stays beside the button only for as long as the cart still shows its cause.

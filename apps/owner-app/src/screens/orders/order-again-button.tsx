@@ -23,7 +23,7 @@ export function OrderAgainButton({ order, disabled }: { order: Order; disabled: 
     <Button
       variant="tonal"
       icon="cart"
-      label={fits ? t('orders.again') : t('cart.full', { count: MAX_ORDER_LINES })}
+      label={fits ? t('orders.again') : t('cart.limit', { count: MAX_ORDER_LINES })}
       disabled={disabled || !fits}
       onPress={refill}
     />

@@ -59,7 +59,7 @@ export function ProductScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.sm },
   add: { flexGrow: 1, flexBasis: 120 },
-  cart: { flexGrow: 1 },
+  cart: { flexGrow: 1, gap: space.sm },
 });
