@@ -24,5 +24,6 @@ create table reminders (
 );
 create index on reminders (pet_id, due_at, id);
 create index on reminders (user_id, done_at);
-create index on reminders (pet_id, done_at, id) where deleted_at is null;
+-- Not partial: before the table has statistics, every query for undeleted rows would walk such an index whole.
+create index on reminders (pet_id, done_at, id);
 create unique index on reminders (pet_id, type) where is_aftercare and done_at is null and deleted_at is null;

@@ -21,8 +21,14 @@ export async function requireServed(snapshot: Snapshot, pincode: string): Promis
   throw new Refusal(422, 'pincode_not_served', `We do not deliver to ${pincode}. Choose another address.`);
 }
 
+/** Steps from city to city in the index, without reading each one's pincodes. */
 export async function listServedCities({ db }: Snapshot): Promise<string[]> {
-  const rows = await db.selectFrom('servedPincodes').select('city').distinct().orderBy('city').execute();
+  const { rows } = await sql<{ city: string }>`
+    with recursive served as (
+      select min(city) as city from served_pincodes
+      union all
+      select (select min(city) from served_pincodes where city > served.city) from served where city is not null)
+    select city from served where city is not null order by city`.execute(db);
   return rows.map((row) => row.city);
 }
 
