@@ -1,7 +1,7 @@
 import type { DaysQuery } from '@pet-clinic/contracts/availability';
 import type { ServiceCategory } from '@pet-clinic/contracts/clinics';
-import { epochMs, indiaDate } from '@pet-clinic/contracts/india-time';
-import { useQuery } from '@tanstack/react-query';
+import { epochMs, indiaDate, shiftDate } from '@pet-clinic/contracts/india-time';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,6 +43,13 @@ export function SlotPicker({ category, chosenStart, openOn, onChoose, ...diary }
   // Kept once shown, so that a day which fills up is not swapped for the next unnoticed.
   if (date !== chosenDate) setDate(date);
 
+  // Until a day is known, the two likeliest load alongside the strip.
+  const today = indiaDate(now);
+  useQueries({
+    queries: (date ? [] : [today, shiftDate(today, 1)]).map((day) =>
+      slotsQuery({ ...diary, category, date: day }),
+    ),
+  });
   const slots = useQuery({
     ...slotsQuery({ ...diary, category, date: date ?? '' }),
     enabled: date !== undefined,

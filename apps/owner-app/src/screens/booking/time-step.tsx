@@ -8,6 +8,7 @@ import { useBookingDraft } from './booking-draft';
 import { openBookingStep } from './booking-plan';
 import { StepFrame } from './step-frame';
 import { SlotPicker } from '@/components/slots/slot-picker';
+import { useServerConfig } from '@/services/config';
 import { visitQuoteQuery } from '@/services/visits';
 
 interface Props {
@@ -20,8 +21,9 @@ export function TimeStep({ service, pet, clinic }: Props): ReactElement {
   const { t } = useTranslation();
   const time = useBookingDraft((draft) => draft.time);
   const diary = { clinicId: clinic.id, serviceItemId: service.id };
-  // Loaded a step early, so that the review opens with its price.
+  // Loaded a step early, so that the review opens with its price and its ways to pay.
   useQuery(visitQuoteQuery(service.id));
+  useServerConfig();
 
   function choose(start: string): void {
     useBookingDraft.setState({ time: { clinicId: clinic.id, start } });
