@@ -1,5 +1,6 @@
 import type { Clinic } from '@pet-clinic/contracts/clinics';
 import { emergencyOrder } from '@pet-clinic/contracts/emergency';
+import { spacedMobile } from '@pet-clinic/contracts/phone';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -70,6 +71,7 @@ export function EmergencyCall({ clinics, position }: Props): ReactElement {
     );
   }
 
+  const phone = spacedMobile(clinic.phone);
   return (
     <>
       <ListRow icon="clinic" tint="danger" title={clinic.name} subtitle={placeText(clinic, position)} />
@@ -79,7 +81,7 @@ export function EmergencyCall({ clinics, position }: Props): ReactElement {
         label={clinic.emergency24x7 ? t('clinics.allHours') : openingText(clinic, now)}
       />
       <Text selectable color="muted">
-        {canCall ? clinic.phone : t('visits.cannotCall', { phone: clinic.phone })}
+        {canCall ? phone : t('visits.cannotCall', { phone })}
       </Text>
       <Button
         variant="danger"

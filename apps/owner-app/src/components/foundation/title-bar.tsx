@@ -7,6 +7,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { space } from '@/design/tokens';
 
+// The bar never scrolls away, so at the largest text sizes it would leave the content no room.
+const MAX_TEXT_SCALE = 1.5;
+
 export interface TitleBarProps {
   title: string;
   subtitle?: string;
@@ -34,14 +37,19 @@ export function TitleBar({
   const { t } = useTranslation();
   const hasBack = !isTab && onBack !== null;
   return (
-    <View style={[styles.bar, !hasBack && styles.withoutBack]}>
+    <View style={[styles.bar, !hasBack && styles.withoutBack, !actions && styles.withoutActions]}>
       {hasBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
       <View style={styles.words}>
-        <Text variant={hasBack ? 'title' : 'headline'} heading={1} numberOfLines={2}>
+        <Text
+          variant={hasBack ? 'title' : 'headline'}
+          heading={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="muted">
+          <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {subtitle}
           </Text>
         ) : null}
@@ -61,5 +69,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   withoutBack: { paddingLeft: space.lg },
+  withoutActions: { paddingRight: space.lg },
   words: { flex: 1 },
 });

@@ -14,10 +14,11 @@ import { useQueuedUploads } from '@/services/upload-queue';
 interface Props {
   petId: string;
   type?: RecordType;
+  header?: ReactElement;
 }
 
 /** Opens with the account's whole queue, so that an upload for a pet since deleted is seen too. */
-export function RecordTimeline({ petId, type }: Props): ReactElement {
+export function RecordTimeline({ petId, type, header }: Props): ReactElement {
   const { t } = useTranslation();
   const uploads = useQueuedUploads();
   const isOnline = useOnline();
@@ -34,11 +35,14 @@ export function RecordTimeline({ petId, type }: Props): ReactElement {
       header={
         uploads.length > 0 ? (
           <>
+            {header}
             {uploads.map((upload) => (
               <QueuedUploadCard key={upload.id} upload={upload} />
             ))}
           </>
-        ) : undefined
+        ) : (
+          header
+        )
       }
       empty={{
         icon: type ? RECORD_ICONS[type] : 'records',

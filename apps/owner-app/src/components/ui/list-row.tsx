@@ -7,6 +7,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 import type { GlyphName } from '@/design/icons';
 import { space, type Tint } from '@/design/tokens';
+import { useLargeText } from '@/hooks/use-large-text';
 
 interface Props {
   title: string;
@@ -33,9 +34,10 @@ export function ListRow({
   accessibilityLabel,
   disabled,
 }: Props): ReactElement {
+  const isLargeText = useLargeText();
   const content = (
     <>
-      {leading ?? (icon && <RoundIcon name={icon} tint={tint} size={40} />)}
+      {leading ?? (icon && !isLargeText && <RoundIcon name={icon} tint={tint} size={40} />)}
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
         {subtitle ? (

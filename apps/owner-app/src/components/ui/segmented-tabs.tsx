@@ -5,6 +5,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 import { themedStyles } from '@/design/theme';
 import { space } from '@/design/tokens';
+import { useLargeText } from '@/hooks/use-large-text';
 
 interface Props<Value extends string> {
   label: string;
@@ -20,6 +21,7 @@ export function SegmentedTabs<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useLargeText();
   return (
     <ScrollView
       horizontal
@@ -35,7 +37,7 @@ export function SegmentedTabs<Value extends string>({
             label={option.label}
             aria-selected={option.value === value}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, option.value === value && styles.chosen]}
+            style={[styles.tab, isLargeText && styles.roomyTab, option.value === value && styles.chosen]}
           >
             <Text variant="label" color={option.value === value ? 'primary' : 'muted'}>
               {option.label}
@@ -59,5 +61,6 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },
+  roomyTab: { paddingHorizontal: space.md },
   chosen: { borderColor: colors.primary },
 }));

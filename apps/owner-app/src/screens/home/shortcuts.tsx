@@ -8,6 +8,7 @@ import { RoundIcon } from '@/components/ui/round-icon';
 import { Text } from '@/components/ui/text';
 import { CATEGORY_TINTS } from '@/components/visits/visit-facts';
 import { space } from '@/design/tokens';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useOnline } from '@/hooks/use-online';
 
 const BOOKINGS = [
@@ -18,6 +19,7 @@ const BOOKINGS = [
 export function Shortcuts({ petId }: { petId: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useOnline();
+  const isLargeText = useLargeText();
   const forPet = petId ? { petId } : {};
   const tiles = [
     ...BOOKINGS.map(({ word, category }) => ({
@@ -40,7 +42,13 @@ export function Shortcuts({ petId }: { petId: string | undefined }): ReactElemen
   return (
     <View style={styles.grid}>
       {tiles.map(({ word, icon, tint, disabled, open }) => (
-        <Card key={word} label={t(`home.${word}`)} disabled={disabled} onPress={open} style={styles.tile}>
+        <Card
+          key={word}
+          label={t(`home.${word}`)}
+          disabled={disabled}
+          onPress={open}
+          style={[styles.tile, isLargeText && styles.wideTile]}
+        >
           <RoundIcon name={icon} tint={tint} size={40} />
           <Text variant="label" style={styles.label}>
             {t(`home.${word}`)}
@@ -61,5 +69,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.md,
   },
+  wideTile: { flexBasis: '100%' },
   label: { flex: 1 },
 });

@@ -13,6 +13,7 @@ import { UploadButton } from '@/components/records/upload-button';
 import { PetReminders } from '@/components/reminders/pet-reminders';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedTabs } from '@/components/ui/segmented-tabs';
+import { useLargeText } from '@/hooks/use-large-text';
 
 const TABS = ['records', 'vaccinations', 'reminders', 'appointments'] as const;
 
@@ -22,7 +23,20 @@ export function PetProfileScreen(): ReactElement {
   const tab = TABS.find((known) => known === params.tab) ?? 'records';
   const [filter, setFilter] = useState<RecordType>();
   const type = tab === 'vaccinations' ? 'vaccination' : filter;
+  // Pinned, a summary in large text would leave the list no room, so it scrolls with it.
+  const isLargeText = useLargeText();
   const showsRecords = tab === 'records' || tab === 'vaccinations';
+  function tabContent(petId: string, header?: ReactElement): ReactElement {
+    if (showsRecords) return <RecordTimeline key={type} petId={petId} type={type} header={header} />;
+    if (tab === 'appointments') return <PetVisits petId={petId} header={header} />;
+    return (
+      <>
+        {header}
+        <PetReminders petId={petId} />
+      </>
+    );
+  }
+
   return (
     <WithPet>
       {(pet) => (
@@ -39,7 +53,7 @@ export function PetProfileScreen(): ReactElement {
           }
           pinned={
             <>
-              <PetSummary pet={pet} />
+              {!isLargeText && <PetSummary pet={pet} />}
               <SegmentedTabs
                 label={t('pets.profile')}
                 options={TABS.map((value) => ({ value, label: t(`pets.tabs.${value}`) }))}
@@ -51,9 +65,7 @@ export function PetProfileScreen(): ReactElement {
           }
           footer={showsRecords && <UploadButton petId={pet.id} type={type} />}
         >
-          {showsRecords && <RecordTimeline key={type} petId={pet.id} type={type} />}
-          {tab === 'reminders' && <PetReminders petId={pet.id} />}
-          {tab === 'appointments' && <PetVisits petId={pet.id} />}
+          {tabContent(pet.id, isLargeText ? <PetSummary pet={pet} /> : undefined)}
         </Screen>
       )}
     </WithPet>

@@ -8,15 +8,17 @@ import { factsText, kindText } from '@/components/pets/pet-facts';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useNow } from '@/hooks/use-now';
 
 export function PetSummary({ pet }: { pet: Pet }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const isLargeText = useLargeText();
   return (
     <Card rows>
       <ListRow
-        leading={<PetAvatar pet={pet} size={56} />}
+        leading={!isLargeText && <PetAvatar pet={pet} size={56} />}
         title={kindText(pet)}
         subtitle={factsText(pet, now)}
         trailing={
