@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import { type ComponentType, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import type { PdfProps } from 'react-native-pdf';
@@ -5,14 +6,11 @@ import type { PdfProps } from 'react-native-pdf';
 import type { PdfPagesProps } from './pdf-pages-props';
 import { themedStyles } from '@/design/theme';
 
-/** Expo Go lacks this native module, and importing it at start would keep the whole app from opening. */
+/** Expo Go lacks this native module, and Metro reports a failed import as fatal even inside a `try`. */
 function loadReader(): ComponentType<PdfProps> | null {
-  try {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
-    return (require('react-native-pdf') as typeof import('react-native-pdf')).default;
-  } catch {
-    return null;
-  }
+  if (isRunningInExpoGo()) return null;
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return (require('react-native-pdf') as typeof import('react-native-pdf')).default;
 }
 
 export function PdfPages({ file, label, onProblem }: PdfPagesProps): ReactElement {
