@@ -11,6 +11,7 @@ import {
   upcomingVisits,
 } from './support/diary';
 import { expect, test } from './support/fixtures';
+import { hurryNextTimeout } from './support/network';
 import { signInBrowser, signUpOwner } from './support/owners';
 import { button, checkScreen, shown } from './support/screen-checks';
 
@@ -165,8 +166,9 @@ test('a refusal, a timeout and a lost answer each leave the review as it was, an
   await expect(page.getByRole('alert')).toBeVisible();
 
   await demo.fault('POST', '/appointments', 'timeout');
+  await hurryNextTimeout(page);
   await confirm.click();
-  await expect(shown(page, 'The server took too long to answer')).toBeVisible({ timeout: 20_000 });
+  await expect(shown(page, 'The server took too long to answer')).toBeVisible();
   expect(await upcomingVisits(owner)).toEqual([]);
 
   await page.route('**/api/v1/appointments', (route) => route.fetch().then(() => route.abort()), {
@@ -198,6 +200,7 @@ test('an owner with no pet adds one on the way, and one with several is asked wh
   await owner.addPet({ name: 'Sheru' });
   await page.goto(reviewPath(opening));
   await expect(heading(page, 'Who is it for?')).toBeVisible();
+  await checkScreen(page, 'book-pet');
   await button(page, /^Sheru/).click();
   await button(page, 'Confirm booking').click();
   await expect(shown(page, 'See you and Sheru soon.')).toBeVisible();

@@ -57,3 +57,24 @@ test('Acceptance check 10: Offline', async ({ page, api, owner, demo }) => {
   await page.unrouteAll();
   await expect(shown(page, "You're offline")).toBeHidden();
 });
+
+test('a dead link leads to Home, where a part that fails leaves the rest in view', async ({
+  page,
+  owner,
+  demo,
+}) => {
+  await owner.addPet();
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.goto('/no-such-page');
+  await expect(shown(page, 'Page not found')).toBeVisible();
+  await checkScreen(page, 'not-found');
+
+  await demo.fault('GET', '/appointments', 429, 100);
+  await button(page, 'Go to Home').click();
+  await expect(page.getByRole('alert')).toContainText('Too many requests');
+  await expect(button(page, 'Book Vet')).toBeInViewport({ ratio: 1 });
+  await checkScreen(page, 'home-failed');
+  await demo.fault('GET', '/appointments', 429, 0);
+  await button(page, 'Retry').click();
+  await expect(shown(page, 'No appointments yet')).toBeVisible();
+});

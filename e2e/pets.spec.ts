@@ -57,6 +57,7 @@ test('deleting a pet cancels its visits, unless one is inside the 2 hours', asyn
   await button(page, "Bruno's profile").click();
   await page.getByRole('tab', { name: 'Appointments' }).click();
   await expect(button(page, /for Bruno, .*Confirmed$/)).toBeVisible();
+  await checkScreen(page, 'pet-visits');
   await button(page, 'Edit Bruno').click();
   await button(page, 'Delete pet').click();
   await expect(shown(page, /visits will be cancelled, and refunded.* Your invoices stay/)).toBeVisible();

@@ -48,10 +48,7 @@ const pixelsOf = (page: Page, selector: string) =>
     .evaluate((image: HTMLImageElement) => [image.naturalWidth, image.naturalHeight]);
 const drawnPage = (page: Page) => page.locator('canvas[aria-busy="false"]');
 
-test('acceptance 8: a 12 MB PDF is rejected with a size message, before any upload', async ({
-  page,
-  owner,
-}) => {
+test('Acceptance check 8: Oversized upload', async ({ page, owner }) => {
   const pet = await owner.addPet();
   const uploads: string[] = [];
   page.on('request', (request) => request.url().endsWith('/media') && uploads.push(request.url()));
@@ -143,6 +140,7 @@ test('a record is uploaded, viewed, shared, edited and deleted', async ({ page, 
   await button(page, 'Edit record').click();
   await page.getByLabel('Title').fill('Health card');
   await button(page, 'Other').click();
+  await checkScreen(page, 'record-edit');
   await button(page, 'Remove File 4').click();
   await button(page, 'Remove File 3').click();
   await choose(page, 'Files', { 'more.pdf': await realPdf() });

@@ -32,7 +32,12 @@ test("a visit moves to another clinic, and both clinics' feeds show it", async (
   );
   await page.goto(`/appointments/${visit.id}/reschedule`);
   await button(page, 'Change clinic').click();
+  await checkScreen(page, 'reschedule-clinic');
   await shown(page, new RegExp(`^${other.name}$`)).click();
+  // The other clinic may be closed on the day of the visit.
+  await button(page, /^\w{3} \d+ \w{3}, \d+ /)
+    .last()
+    .click();
   await page
     .getByRole('button', { name: /^\d+:\d\d [ap]m/, disabled: false })
     .last()

@@ -2,6 +2,8 @@ import type { ApiCaller } from './api-client';
 
 /** The demo server's clock, payment and fault controls. */
 export class DemoControls {
+  private readonly faulted: [method: string, path: string][] = [];
+
   constructor(private readonly api: ApiCaller) {}
 
   /** Freezes the server's clock. The app follows it from its next reply. */
@@ -14,6 +16,7 @@ export class DemoControls {
   }
 
   fault(method: string, path: string, respond: 409 | 422 | 429 | 'timeout', times = 1) {
+    if (times > 0) this.faulted.push([method, path]);
     return this.api.post('/demo/faults', { method, path, respond, times });
   }
 
@@ -23,6 +26,7 @@ export class DemoControls {
   }
 
   async reset() {
+    for (const [method, path] of this.faulted) await this.fault(method, path, 429, 0);
     await this.setClock(null);
     await this.nextPayment('success');
   }

@@ -44,7 +44,7 @@ export function RecordViewer({ record }: { record: HealthRecord }): ReactElement
     if (!file)
       return (
         <ScrollBody>
-          <QueryFallback query={query} skeletonRows={1} />
+          <QueryFallback query={query} />
         </ScrollBody>
       );
     if (file.contentType === 'application/pdf') return <PdfView key={stored.key} file={file} label={title} />;

@@ -8,7 +8,9 @@ export const queryClient = new QueryClient({
       staleTime: 20_000,
       // What was restored from the device must stay until its screen is opened.
       gcTime: Infinity,
-      retry: (failures, error) => failures < 1 && error instanceof RequestFailure && error.isUnanswered,
+      // A timeout has kept the owner waiting long enough, so it is shown at once.
+      retry: (failures, error) =>
+        failures < 1 && error instanceof RequestFailure && error.isUnanswered && error.code !== 'timeout',
     },
     // A write made offline fails at once instead of being sent later, unseen.
     mutations: { networkMode: 'always' },
