@@ -4,7 +4,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 
 import { api } from './api/client';
 import { failedWith } from './api/failure';
-import { itemsOf, type PagedOptions, pagedQuery, type Pages } from './api/paged-query';
+import { listedItem, type PagedOptions, pagedQuery, type Pages } from './api/paged-query';
 import { queryClient } from './api/query-client';
 import { refreshAccountData, SAVED_FOR_ACCOUNT } from './api/saved-queries';
 import type { RecordDraft } from './upload-queue';
@@ -23,13 +23,6 @@ export function recordListQuery(petId: string, type?: RecordType): PagedOptions<
   });
 }
 
-function listedRecord(id: string): HealthRecord | undefined {
-  return queryClient
-    .getQueriesData<Pages<HealthRecord>>(LISTS)
-    .flatMap(([, pages]) => itemsOf(pages))
-    .find((record) => record.id === id);
-}
-
 /** Starts from its row in a loaded timeline. Its data is `null` once the record is gone. */
 export function useRecord(id: string): UseQueryResult<HealthRecord | null> {
   return useQuery({
@@ -39,7 +32,7 @@ export function useRecord(id: string): UseQueryResult<HealthRecord | null> {
         if (failedWith(error, 'not_found', 'invalid')) return null;
         throw error;
       }),
-    initialData: () => listedRecord(id),
+    initialData: () => listedItem<HealthRecord>(LISTS.queryKey, id),
     initialDataUpdatedAt: 0,
     gcTime: 0,
   });

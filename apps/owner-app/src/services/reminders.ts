@@ -60,10 +60,10 @@ export const useChangeReminder = (id: string): UseMutationResult<Reminder, Error
 export const useRemindOfVisit = (): UseMutationResult<Reminder, Error, string> =>
   useReminderWrite((visitId) => api.post(`/appointments/${visitId}/reminder`));
 
-export function useDeleteReminder(): UseMutationResult<void, Error, string> {
+export function useDeleteReminder(id: string): UseMutationResult<void, Error, void> {
   return useMutation({
-    mutationFn: (id) => api.delete(`/reminders/${id}`),
-    onSuccess: (_, id) => replaceReminder(id),
+    mutationFn: () => api.delete(`/reminders/${id}`),
+    onSuccess: () => replaceReminder(id),
     onSettled: () => void refreshReminders(),
   });
 }

@@ -11,7 +11,7 @@ import {
 } from '@tanstack/react-query';
 
 import { api } from './api/client';
-import { itemsOf, type PagedOptions, pagedQuery, type Pages } from './api/paged-query';
+import { itemsOf, listedItem, type PagedOptions, pagedQuery, type Pages } from './api/paged-query';
 import { queryClient } from './api/query-client';
 import { refreshAccountData, SAVED_FOR_ACCOUNT } from './api/saved-queries';
 
@@ -56,19 +56,12 @@ export function useLastUsedClinicId(): string | undefined {
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt))[0]?.clinicId;
 }
 
-function listedVisit(id: string): Visit | undefined {
-  return queryClient
-    .getQueriesData<Pages<Visit>>({ queryKey: LISTS_KEY })
-    .flatMap(([, pages]) => itemsOf(pages))
-    .find((visit) => visit.id === id);
-}
-
 /** Draws at once from any list that holds the visit, also offline. */
 export function useVisit(id: string): UseQueryResult<Visit> {
   return useQuery({
     queryKey: visitKey(id),
     queryFn: () => api.get<Visit>(`/appointments/${encodeURIComponent(id)}`),
-    initialData: () => listedVisit(id),
+    initialData: () => listedItem<Visit>(LISTS_KEY, id),
     staleTime: 0,
   });
 }

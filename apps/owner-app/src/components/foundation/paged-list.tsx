@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Placeholder, type PlaceholderProps } from './placeholder';
 import { QueryFallback } from './query-fallback';
-import { usePullToRefresh } from './scroll-body';
 import { Skeleton } from './skeleton';
 import { FailureNotice } from '@/components/ui/failure-notice';
 import { space } from '@/design/tokens';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { itemsOf, type Pages } from '@/services/api/paged-query';
 
 interface Props<Item> {

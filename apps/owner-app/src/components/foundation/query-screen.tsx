@@ -9,7 +9,7 @@ interface Props<Data> {
   /** Shown until there is data. */
   title: string;
   query: UseQueryResult<Data>;
-  /** Shown when the data is `null`. */
+  /** Shown when the data is `null`, and no reload that may find it is under way. */
   missing?: PlaceholderProps;
   children: (data: NonNullable<Data>) => ReactElement;
 }
@@ -19,7 +19,11 @@ export function QueryScreen<Data>({ title, query, missing, children }: Props<Dat
   if (query.data) return children(query.data);
   return (
     <Screen title={title}>
-      {query.data === null && missing ? <Placeholder {...missing} /> : <QueryFallback query={query} />}
+      {query.data === null && !query.isFetching && missing ? (
+        <Placeholder {...missing} />
+      ) : (
+        <QueryFallback query={query} />
+      )}
     </Screen>
   );
 }

@@ -1,27 +1,13 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 import { space } from '@/design/tokens';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
 interface Props {
   children?: ReactNode;
   /** Adds pull to refresh. */
   onRefresh?: () => Promise<unknown>;
-}
-
-/** Props for a RefreshControl that spins only for a pull, and not for reloads in the background. */
-export function usePullToRefresh(reload: (() => Promise<unknown>) | undefined): {
-  refreshing: boolean;
-  onRefresh: () => void;
-} {
-  const [refreshing, setRefreshing] = useState(false);
-  return {
-    refreshing,
-    onRefresh: () => {
-      setRefreshing(true);
-      void reload?.().finally(() => setRefreshing(false));
-    },
-  };
 }
 
 /** Scrolling content with the screen's margins, and even gaps between its children. */

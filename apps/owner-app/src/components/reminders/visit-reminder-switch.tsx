@@ -14,12 +14,12 @@ export function VisitReminderSwitch({ visitId }: { visitId: string }): ReactElem
   const isOnline = useOnline();
   const reminder = useReminderList().data?.find((each) => each.visitId === visitId);
   const add = useRemindOfVisit();
-  const remove = useDeleteReminder();
+  const remove = useDeleteReminder(reminder?.id ?? '');
 
   function toggle(): void {
     add.reset();
     remove.reset();
-    if (reminder) remove.mutate(reminder.id);
+    if (reminder) remove.mutate();
     else add.mutate(visitId, { onSuccess: askForPushAccess });
   }
 

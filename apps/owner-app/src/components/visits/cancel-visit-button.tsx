@@ -1,11 +1,12 @@
 import { rupeeText } from '@pet-clinic/contracts/money';
 import type { Visit } from '@pet-clinic/contracts/visits';
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { visitTitle } from './visit-facts';
 import { Dialog } from '@/components/foundation/dialog';
 import { Button } from '@/components/ui/button';
+import { useConfirmation } from '@/hooks/use-confirmation';
 import { momentText } from '@/i18n/time-text';
 import { useCancelVisit } from '@/services/visits';
 
@@ -13,32 +14,20 @@ type Props = { visit: Visit } & Pick<ComponentProps<typeof Button>, 'label' | 'd
 
 export function CancelVisitButton({ visit, ...button }: Props): ReactElement {
   const { t } = useTranslation();
-  const cancel = useCancelVisit(visit.id);
-  const [isAsking, setAsking] = useState(false);
+  const { ask, dialog } = useConfirmation(useCancelVisit(visit.id));
   const what = t('visits.cancel.message', { what: visitTitle(visit), when: momentText(visit.start) });
   const refund =
     visit.paymentState === 'paid' ? t('visits.cancel.refund', { amount: rupeeText(visit.amountPaise) }) : '';
 
-  function stopAsking(): void {
-    setAsking(false);
-    cancel.reset();
-  }
-
   return (
     <>
-      <Button {...button} variant="dangerOutline" needsNetwork onPress={() => setAsking(true)} />
+      <Button {...button} variant="dangerOutline" needsNetwork onPress={ask} />
       <Dialog
-        visible={isAsking}
+        {...dialog}
         title={t('visits.cancel.title')}
         message={`${what} ${refund}`}
         confirmLabel={t('visits.cancel.confirm')}
         cancelLabel={t('visits.cancel.keep')}
-        destructive
-        needsNetwork
-        busy={cancel.isPending}
-        error={cancel.error}
-        onConfirm={() => cancel.mutate(undefined, { onSuccess: stopAsking })}
-        onCancel={stopAsking}
       />
     </>
   );

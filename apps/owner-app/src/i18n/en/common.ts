@@ -4,7 +4,6 @@ export const common = {
   close: 'Close',
   cancel: 'Cancel',
   save: 'Save',
-  edit: 'Edit',
   delete: 'Delete',
   done: 'Done',
   continue: 'Continue',

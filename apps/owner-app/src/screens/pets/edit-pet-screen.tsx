@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PetForm } from './pet-form';
@@ -8,19 +8,15 @@ import { Dialog } from '@/components/foundation/dialog';
 import { leaveScreen } from '@/components/foundation/title-bar';
 import { Button } from '@/components/ui/button';
 import { CallClinicButton } from '@/components/visits/call-clinic-button';
+import { useConfirmation } from '@/hooks/use-confirmation';
 import { RequestFailure } from '@/services/api/failure';
 import { useDeletePet } from '@/services/pets';
 
 export function EditPetScreen(): ReactElement {
   const { t } = useTranslation();
   const remove = useDeletePet(useLocalSearchParams<{ id: string }>().id);
-  const [isAsking, setAsking] = useState(false);
+  const { ask, dialog } = useConfirmation(remove, () => router.dismissTo('/'));
   const clinicPhone = remove.error instanceof RequestFailure ? remove.error.problem?.clinicPhone : undefined;
-
-  function stopAsking(): void {
-    setAsking(false);
-    remove.reset();
-  }
 
   return (
     <WithPet>
@@ -29,27 +25,21 @@ export function EditPetScreen(): ReactElement {
           title={t('pets.editTitle', { name: pet.name })}
           pet={pet}
           onSaved={leaveScreen}
-          isDiscarding={isAsking}
+          isDiscarding={dialog.visible}
         >
           <Button
             variant="dangerOutline"
             icon="delete"
             label={t('pets.remove.action')}
             needsNetwork
-            onPress={() => setAsking(true)}
+            onPress={ask}
           />
           <Dialog
-            visible={isAsking}
+            {...dialog}
             title={t('pets.remove.title', { name: pet.name })}
             message={t('pets.remove.message', { name: pet.name })}
             confirmLabel={t('common.delete')}
             cancelLabel={t('pets.remove.keep', { name: pet.name })}
-            destructive
-            needsNetwork
-            busy={remove.isPending}
-            error={remove.error}
-            onConfirm={() => remove.mutate(undefined, { onSuccess: () => router.dismissTo('/') })}
-            onCancel={stopAsking}
           >
             {typeof clinicPhone === 'string' && <CallClinicButton phone={clinicPhone} />}
           </Dialog>

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReminderForm } from './reminder-form';
@@ -10,6 +10,7 @@ import { Screen } from '@/components/foundation/screen';
 import { leaveScreen } from '@/components/foundation/title-bar';
 import { ReminderCard } from '@/components/reminders/reminder-card';
 import { Button } from '@/components/ui/button';
+import { useConfirmation } from '@/hooks/use-confirmation';
 import { usePet } from '@/services/pets';
 import { useChangeReminder, useDeleteReminder, useReminderList } from '@/services/reminders';
 
@@ -21,13 +22,7 @@ export function ReminderScreen(): ReactElement {
   const reminder = list.data?.find((each) => each.id === id);
   const pet = usePet(reminder?.petId).data;
   const save = useChangeReminder(id);
-  const remove = useDeleteReminder();
-  const [isAsking, setAsking] = useState(false);
-
-  function stopAsking(): void {
-    setAsking(false);
-    remove.reset();
-  }
+  const { ask, dialog } = useConfirmation(useDeleteReminder(id), leaveScreen);
 
   if (!reminder)
     return (
@@ -49,7 +44,7 @@ export function ReminderScreen(): ReactElement {
       petName={pet?.name}
       reminder={reminder}
       save={save}
-      isDiscarding={isAsking}
+      isDiscarding={dialog.visible}
       header={<ReminderCard reminder={reminder} opens={false} />}
     >
       {reminder.visitId && (
@@ -65,19 +60,13 @@ export function ReminderScreen(): ReactElement {
         icon="delete"
         label={t('reminders.remove.action')}
         needsNetwork
-        onPress={() => setAsking(true)}
+        onPress={ask}
       />
       <Dialog
-        visible={isAsking}
+        {...dialog}
         title={t('reminders.remove.title')}
         message={t('reminders.remove.message', { title: reminder.title })}
         confirmLabel={t('common.delete')}
-        destructive
-        needsNetwork
-        busy={remove.isPending}
-        error={remove.error}
-        onConfirm={() => remove.mutate(id, { onSuccess: leaveScreen })}
-        onCancel={stopAsking}
       />
     </ReminderForm>
   );
