@@ -59,6 +59,9 @@ test('Acceptance check 6: Unserved pincode', async ({ page, owner, demo }) => {
   await expect(shown(page, 'Delivery not available here')).toBeHidden();
 
   await page.goto('/addresses');
+  await button(page, 'Add address').click();
+  await expect(page.getByLabel('Label')).toBeEmpty();
+  await button(page, 'Back').click();
   await button(page, /^Farm/).click();
   await button(page, 'Delete address').click();
   await button(page, 'Delete').click();

@@ -25,7 +25,7 @@ async function clinicBill(demo: DemoControls, owner: TestOwner, externalId: stri
     });
 }
 
-test('Acceptance check 12: Invoice PDF', async ({ page, context, owner }) => {
+test('Acceptance check 12: Invoice PDF', async ({ page, context, owner, demo }) => {
   await page.goto('/invoices');
   await expect(shown(page, 'No invoices yet')).toBeVisible();
   await checkScreen(page, 'invoices-empty');
@@ -45,6 +45,9 @@ test('Acceptance check 12: Invoice PDF', async ({ page, context, owner }) => {
   await expect(button(page, 'Pay now')).toBeHidden();
   await checkScreen(page, 'invoice-paid');
 
+  await demo.fault('GET', '/invoices/:id/pdf', 429);
+  await button(page, 'Download PDF').click();
+  await expect(shown(page, 'The PDF could not be downloaded')).toBeVisible();
   const downloading = page.waitForEvent('download');
   await button(page, 'Download PDF').click();
   const download = await downloading;

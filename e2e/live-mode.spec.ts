@@ -46,7 +46,8 @@ test('with only a code sender, visits are paid at the clinic and nothing else is
     await expect(shown(page, /demo|sample|test store/i)).toHaveCount(0);
   };
   const date = shiftDate(indiaDate(Date.now()), 3);
-  const [clinic, service, product] = [await world.clinic(), await world.service(), await world.product()];
+  const [clinic, service] = [await world.clinic(), await world.service()];
+  await world.product();
   ok(await world.slots(clinic.id, date, [['10:00', 1]]));
   ok(await world.push('/plans/care', { name: 'Care', durationDays: 30, pricePaise: 99_900, discounts: {} }));
 
@@ -70,7 +71,9 @@ test('with only a code sender, visits are paid at the clinic and nothing else is
   await button(page, 'Confirm booking').click();
   await expect(page).toHaveURL(/confirmation/);
 
-  await open(`/shop/products/${product.id}`);
+  await open('/shop');
+  await expectLive('Checkout is unavailable');
+  await button(page, 'Food').click();
   await button(page, /^Add .* to cart$/).click();
   await button(page, /^View cart/).click();
   await expectLive('Checkout is unavailable');

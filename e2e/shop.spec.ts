@@ -25,10 +25,18 @@ test('an owner browses, searches and filters the shop, and adds a pack', async (
     return first!;
   };
 
+  await demo.fault('GET', '/brands', 429);
   await page.goto('/');
   await page.getByRole('tab', { name: 'Shop' }).click();
   await expect(page.getByRole('link').first()).toBeVisible();
   await checkScreen(page, 'shop');
+
+  await test.step('brands that failed to load can be asked for again', async () => {
+    await button(page, 'Brand').click();
+    await button(page, 'Retry').click();
+    await expect(page.getByRole('radio', { name: 'Tailwell' })).toBeVisible();
+    await button(page, 'Close').last().click();
+  });
 
   await test.step('a collection and a quick filter each open their listing', async () => {
     await button(page, 'See all of Monsoon care').click();
@@ -47,7 +55,7 @@ test('an owner browses, searches and filters the shop, and adds a pack', async (
     const onSecondPage = tile(page, (await list('category=food'))[30]!);
     await page.mouse.move(200, 500);
     await expect(async () => {
-      await page.mouse.wheel(0, 600);
+      await page.mouse.wheel(0, 900);
       await expect(onSecondPage).toBeVisible({ timeout: 150 });
     }).toPass({ intervals: [0] });
   });
@@ -74,6 +82,15 @@ test('an owner browses, searches and filters the shop, and adds a pack', async (
   const clinicSystem = await demo.clinicSystem();
   const items = product.variants.map(({ sku }, index) => ({ sku, stock: [0, 2, 40][index] }));
   await clinicSystem.put('/clinic-system/stock', { items });
+  // The product draws from its tile, before its own answer comes.
+  await page.route(
+    `**/api/v1/products/${product.id}`,
+    async (route) => {
+      await page.getByRole('heading', { name: product.name }).waitFor();
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await tile(page, product).click();
   await expect(shown(page, 'Only 2 left')).toBeVisible();
   await button(page, `Add ${product.name}, 3 kg to cart`).click();

@@ -12,7 +12,7 @@ import { api } from './api/client';
 import { queryClient, refreshQueries } from './api/query-client';
 import { SAVED_FOR_ACCOUNT } from './api/saved-queries';
 
-export const addressesQuery = queryOptions({
+const addressesQuery = queryOptions({
   queryKey: ['addresses'],
   queryFn: async () => (await api.get<Paged<Address>>('/addresses', { limit: MAX_ADDRESSES })).items,
   meta: SAVED_FOR_ACCOUNT,

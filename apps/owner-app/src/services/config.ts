@@ -11,3 +11,6 @@ export const configQuery = queryOptions({
 });
 
 export const useServerConfig = (): UseQueryResult<ServerConfig> => useQuery(configQuery);
+
+/** True once the server is known to have no payment gateway. */
+export const useLacksOnlinePayment = (): boolean => useServerConfig().data?.onlinePayment === false;

@@ -19,8 +19,12 @@ export const TRANSFER_TIMEOUT_MS = 5 * MINUTE_MS;
 onSignOut(clearDownloads);
 
 /** Fetches an API path with the owner's token. */
-export async function downloadFile(path: string, contentType: FileType): Promise<LocalFile> {
-  const options = { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS } as const;
+export async function downloadFile(
+  path: string,
+  contentType: FileType,
+  timeout = TRANSFER_TIMEOUT_MS,
+): Promise<LocalFile> {
+  const options = { responseType: 'arraybuffer', timeout } as const;
   return saveDownload(path, await api.get<ArrayBuffer>(path, undefined, options), contentType);
 }
 

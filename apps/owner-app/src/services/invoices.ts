@@ -10,6 +10,9 @@ import { translator } from '@/i18n';
 
 export const INVOICES_KEY = ['invoices'] as const;
 
+// An invoice is a small file, so it is not given the minutes that a scan may need.
+const PDF_TIMEOUT_MS = 30_000;
+
 const invoicePath = (id: string): string => `/invoices/${encodeURIComponent(id)}`;
 
 /** For `useInfiniteQuery` and `prefetchInfiniteQuery`. */
@@ -34,7 +37,7 @@ export function useInvoice(id: string): UseQueryResult<Invoice> {
 export function useShareInvoicePdf({ id, number }: Invoice): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
-      const pdf = await downloadFile(`${invoicePath(id)}/pdf`, 'application/pdf');
+      const pdf = await downloadFile(`${invoicePath(id)}/pdf`, 'application/pdf', PDF_TIMEOUT_MS);
       await shareFile(pdf, translator.t('invoices.fileTitle', { number }));
     },
   });

@@ -1,6 +1,6 @@
 import { MAX_PAGE_SIZE, type Paged, type WholeList } from '@pet-clinic/contracts/common';
 import type { Membership, Plan } from '@pet-clinic/contracts/membership';
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './api/client';
 import { SAVED_FOR_ACCOUNT, SAVED_FOR_ALL } from './api/saved-queries';
@@ -14,13 +14,13 @@ export function usePlans(): UseQueryResult<Plan[]> {
 }
 
 /** The owner's terms, latest first. */
-export const membershipsQuery = queryOptions({
-  queryKey: ['memberships'],
-  queryFn: async () => (await api.get<Paged<Membership>>('/memberships', { limit: MAX_PAGE_SIZE })).items,
-  meta: SAVED_FOR_ACCOUNT,
-});
-
-export const useMemberships = (): UseQueryResult<Membership[]> => useQuery(membershipsQuery);
+export function useMemberships(): UseQueryResult<Membership[]> {
+  return useQuery({
+    queryKey: ['memberships'],
+    queryFn: async () => (await api.get<Paged<Membership>>('/memberships', { limit: MAX_PAGE_SIZE })).items,
+    meta: SAVED_FOR_ACCOUNT,
+  });
+}
 
 /** The term that runs today, then any bought ahead. It goes by dates, since a saved status grows stale. */
 export function liveTerms(terms: readonly Membership[], today: string): Membership[] {

@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { Sheet } from '@/components/foundation/sheet';
 import { Chip } from './chip';
 import { OptionRow } from './option-row';
+import { Sheet } from '@/components/foundation/sheet';
 import type { GlyphName } from '@/design/icons';
 
 interface Props {
@@ -12,10 +12,12 @@ interface Props {
   options: { value: string; title: string; icon?: GlyphName }[];
   value?: string;
   onChange: (value?: string) => void;
+  /** Shown under the options, as while they load. */
+  children?: ReactNode;
 }
 
 /** A filter whose options open in a sheet. */
-export function ChoiceChip({ title, anyLabel, options, value, onChange }: Props): ReactElement {
+export function ChoiceChip({ title, anyLabel, options, value, onChange, children }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   const choose = (next?: string): void => {
@@ -41,6 +43,7 @@ export function ChoiceChip({ title, anyLabel, options, value, onChange }: Props)
             onPress={() => choose(option.value)}
           />
         ))}
+        {children}
       </Sheet>
     </>
   );

@@ -31,7 +31,7 @@ export const cart = {
   toFreeDelivery: 'Add {{amount}} more for free delivery.',
   unavailable: {
     title: 'Checkout is unavailable',
-    message: 'Online payment is not available at the moment. Your cart is saved.',
+    message: 'Online payment is not available at the moment. Anything you add stays in your cart.',
   },
   unconfirmed: {
     title: 'We could not confirm your order',

@@ -5,16 +5,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addCartAddress } from '@/components/cart/address-sheet';
+import { NoCheckoutNotice } from '@/components/cart/no-checkout-notice';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/failure-notice';
-import { Notice } from '@/components/ui/notice';
 import { useSavedCart } from '@/context/cart';
 import { useDestination } from '@/hooks/use-destination';
 import { useOnline } from '@/hooks/use-online';
 import { useAddressList } from '@/services/addresses';
 import { RequestFailure } from '@/services/api/failure';
 import { type OrderSending, wantedLines } from '@/services/checkout';
-import { useServerConfig } from '@/services/config';
+import { useLacksOnlinePayment } from '@/services/config';
 
 interface Props {
   pricing: UseQueryResult<ShopQuote>;
@@ -28,17 +28,13 @@ export function CheckoutButton({ pricing, sending: { error, isPending }, onPay }
   const { address, unservedPlace } = useDestination();
   const { cuts } = useSavedCart();
   const hasNoAddress = useAddressList().data?.length === 0;
-  const isUnavailable = useServerConfig().data?.onlinePayment === false;
+  const isUnavailable = useLacksOnlinePayment();
   const isOnline = useOnline();
   const quote = pricing.isPlaceholderData ? undefined : pricing.data;
 
   if (pricing.error && !quote && isOnline)
     return <FailureNotice error={pricing.error} onRetry={pricing.refetch} />;
-  if (isUnavailable) {
-    return (
-      <Notice tint="warning" title={t('cart.unavailable.title')} message={t('cart.unavailable.message')} />
-    );
-  }
+  if (isUnavailable) return <NoCheckoutNotice />;
   if (hasNoAddress) {
     return <Button label={t('addresses.add')} needsNetwork onPress={addCartAddress} />;
   }

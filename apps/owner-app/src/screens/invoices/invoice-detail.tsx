@@ -9,12 +9,11 @@ import { Screen } from '@/components/foundation/screen';
 import { PayButton } from '@/components/payments/pay-button';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { FailureNotice } from '@/components/ui/failure-notice';
 import { Notice } from '@/components/ui/notice';
 import { PriceBreakdown } from '@/components/ui/price-breakdown';
 import { Text } from '@/components/ui/text';
 import { refreshQueries } from '@/services/api/query-client';
-import { useServerConfig } from '@/services/config';
+import { useLacksOnlinePayment } from '@/services/config';
 import { INVOICES_KEY, useShareInvoicePdf } from '@/services/invoices';
 
 export function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
@@ -22,7 +21,7 @@ export function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
   const { number, status, paidVia, clinicName, billedTo, totalPaise } = invoice;
   const payment = useInvoicePayment(invoice);
   const download = useShareInvoicePdf(invoice);
-  const isCounterOnly = useServerConfig().data?.onlinePayment === false;
+  const isCounterOnly = useLacksOnlinePayment();
   const canPay = status === 'unpaid' && !isCounterOnly;
   const parties = [clinicName, billedTo && t('invoices.billedTo', { name: billedTo })].filter(Boolean);
 
@@ -33,7 +32,7 @@ export function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
       onRefresh={() => refreshQueries(INVOICES_KEY)}
       footer={
         <>
-          <FailureNotice error={download.error} />
+          {download.isError && <Notice tint="danger" message={t('invoices.downloadFailed')} />}
           {canPay && <PayButton payment={payment} amountPaise={totalPaise} label={t('invoices.payNow')} />}
           <Button
             variant={canPay ? 'outline' : 'primary'}

@@ -5,6 +5,7 @@ import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type FilterChange, PRICE_BANDS, type ShopFilters } from './shop-filters';
+import { QueryFallback } from '@/components/foundation/query-fallback';
 import { Chip } from '@/components/ui/chip';
 import { ChoiceChip } from '@/components/ui/choice-chip';
 import { useBrands } from '@/services/products';
@@ -19,7 +20,9 @@ interface Props {
 export function FilterChips({ filters, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { species, category, brand } = filters;
-  const onSale = useBrands({ species, category }).data?.map(({ name }) => name) ?? [];
+  // Read here, as a query redraws only for fields that were read, and the sheet is closed while it loads.
+  const { data, error, isFetching, refetch } = useBrands({ species, category });
+  const onSale = data?.map(({ name }) => name) ?? [];
   // The chosen brand must stay on its chip, even when the other filters leave it nothing.
   const brands = brand && !onSale.includes(brand) ? [brand, ...onSale] : onSale;
   // The filter that opened the screen leads, where it is seen without scrolling. Later ones stay put.
@@ -41,7 +44,9 @@ export function FilterChips({ filters, onChange }: Props): ReactElement {
         options={brands.map((name) => ({ value: name, title: name }))}
         value={brand}
         onChange={(value) => onChange({ brand: value })}
-      />
+      >
+        {!data && <QueryFallback query={{ error, isFetching, refetch }} skeletonRows={2} />}
+      </ChoiceChip>
     ),
     price: (
       <ChoiceChip

@@ -8,6 +8,7 @@ import { FilterChips } from './filter-chips';
 import { openListing } from './shop-filters';
 import { CartBar } from '@/components/cart/cart-bar';
 import { DeliveryBanner } from '@/components/cart/delivery-banner';
+import { NoCheckoutNotice } from '@/components/cart/no-checkout-notice';
 import { QueryView } from '@/components/foundation/query-view';
 import { Screen } from '@/components/foundation/screen';
 import { ChipRow } from '@/components/ui/chip-row';
@@ -15,11 +16,13 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SearchBox } from '@/components/ui/search-box';
 import { SectionTitle } from '@/components/ui/section-title';
 import { useCartSize } from '@/context/cart';
+import { useLacksOnlinePayment } from '@/services/config';
 import { useCollections } from '@/services/products';
 
 export function ShopScreen(): ReactElement {
   const { t } = useTranslation();
   const collections = useCollections();
+  const lacksPayment = useLacksOnlinePayment();
   const [text, setText] = useState('');
   const search = (): void => {
     openListing(text.trim() ? { q: text } : {});
@@ -31,17 +34,14 @@ export function ShopScreen(): ReactElement {
       isTab
       title={t('common.tabs.shop')}
       actions={<IconButton icon="package" label={t('shop.orders')} onPress={() => router.push('/orders')} />}
-      pinned={
-        <>
-          <SearchBox label={t('shop.search')} value={text} onChange={setText} onSubmit={search} />
-          <ChipRow>
-            <FilterChips filters={{}} onChange={openListing} />
-          </ChipRow>
-        </>
-      }
+      pinned={<SearchBox label={t('shop.search')} value={text} onChange={setText} onSubmit={search} />}
       footer={useCartSize() > 0 && <CartBar />}
       onRefresh={collections.refetch}
     >
+      <ChipRow>
+        <FilterChips filters={{}} onChange={openListing} />
+      </ChipRow>
+      {lacksPayment && <NoCheckoutNotice />}
       <DeliveryBanner />
       <SectionTitle
         title={t('shop.categories')}
