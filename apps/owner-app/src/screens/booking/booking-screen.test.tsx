@@ -7,7 +7,9 @@ import { fakeApi } from '@/testing/fake-api';
 import { renderScreen } from '@/testing/render-screen';
 
 const vaccine = { category: 'vaccination', description: '', durationMin: 15, pricePaise: 100_000 };
-const [closedDay, fullDay, freeDay] = [1, 2, 3].map((days) => shiftDate(indiaDate(Date.now()), days));
+const [today, closedDay, fullDay, freeDay] = [0, 1, 2, 3].map((days) =>
+  shiftDate(indiaDate(Date.now()), days),
+);
 const at = (clock: string) => indiaInstant(freeDay, clock).toISOString();
 
 function openBooking(choices: object, replies: object = {}) {
@@ -62,7 +64,10 @@ test('the time step opens on the first day with room, and marks full days and la
     pathname: '/book',
     params: { serviceItemId: 'rabies', clinicId: 'baner', petId: 'bruno', start: at('17:00') },
   });
+  // Today and tomorrow load alongside the days, in case one of them is the first with room.
   expect(seen.filter(({ route }) => route === 'GET /slots').map(({ params }) => params.date)).toEqual([
+    today,
+    closedDay,
     freeDay,
   ]);
   expect(screen.getByRole('button', { name: /^11:45 am/ })).toBeDisabled();
