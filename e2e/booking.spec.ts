@@ -1,5 +1,5 @@
 import { indiaDate, indiaInstant, shiftDate } from '@pet-clinic/contracts/india-time';
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 
 import {
   dayOf,
@@ -30,8 +30,17 @@ test('Acceptance check 2: Grooming booking', async ({ page, api, owner, server }
   await button(page, 'Book Grooming').click();
   await expect(serviceCard(page, opening)).toBeVisible();
   await checkScreen(page, 'book-service');
-  await serviceCard(page, opening).click();
-  await expect(clinicRow(page, opening)).toBeVisible();
+
+  await test.step('earliest times that arrive late move no clinic', async () => {
+    const request = new Promise<Route>((hold) => page.route('**/availability/earliest*', hold, { times: 1 }));
+    const lastClinic = button(page, / Pet (Clinic|Hospital), /).last();
+    await serviceCard(page, opening).click();
+    await expect(shown(page, /never leaves this phone/)).toBeVisible();
+    const before = await lastClinic.boundingBox();
+    await (await request).continue();
+    await expect(button(page, /^Earliest at /).first()).toBeVisible();
+    expect(await lastClinic.boundingBox()).toEqual(before);
+  });
   await checkScreen(page, 'book-clinic');
   await clinicRow(page, opening).click();
   await button(page, new RegExp(`^${dayOf(opening.slot.start)},`)).click();

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
-import { Platform, useColorScheme } from 'react-native';
+import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 
 import { useAccountId } from '@/context/session';
 import { useColors } from '@/design/theme';
@@ -12,11 +12,6 @@ export function RootStack(): ReactElement {
   const isSignedIn = useAccountId() !== undefined;
   const owner = useOwner().data;
   const isNew = owner !== undefined && (owner.name === null || owner.city === null);
-
-  useEffect(() => {
-    // The browser's own scroll bars, lists and date picker follow this.
-    if (Platform.OS === 'web') document.documentElement.style.colorScheme = 'light dark';
-  }, []);
 
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>

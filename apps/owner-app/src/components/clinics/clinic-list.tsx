@@ -103,6 +103,7 @@ export function ClinicList({
               now={now}
               position={position}
               starts={starts}
+              isLoadingStarts={earliest.isLoading}
               isLastUsed={clinic.id === lastUsedClinicId}
               onChoose={onChoose}
             />

@@ -1,7 +1,7 @@
 import type { Clinic } from '@pet-clinic/contracts/clinics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { ClinicBadges } from './clinic-badges';
 import { openingText, placeText } from './clinic-facts';
@@ -11,7 +11,8 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { space } from '@/design/tokens';
+import { themedStyles } from '@/design/theme';
+import { corner, MIN_TOUCH, space } from '@/design/tokens';
 import type { Fix } from '@/device/location';
 import { momentText } from '@/i18n/time-text';
 
@@ -22,11 +23,22 @@ interface Props {
   isLastUsed: boolean;
   /** Each clinic's earliest free start, once a service is chosen and they have loaded. */
   starts?: Map<string, string>;
+  /** Keeps the earliest start's place, so that its arrival moves no row under the owner's thumb. */
+  isLoadingStarts: boolean;
   onChoose: (clinicId: string, start?: string) => void;
 }
 
-export function ClinicRow({ clinic, now, position, isLastUsed, starts, onChoose }: Props): ReactElement {
+export function ClinicRow({
+  clinic,
+  now,
+  position,
+  isLastUsed,
+  starts,
+  isLoadingStarts,
+  onChoose,
+}: Props): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const place = placeText(clinic, position);
   const services = clinic.services.map((category) => t(`common.category.${category}`)).join(' · ');
   const marks = [clinic.emergency24x7 && t('clinics.allHours'), isLastUsed && t('clinics.lastUsed')];
@@ -45,6 +57,7 @@ export function ClinicRow({ clinic, now, position, isLastUsed, starts, onChoose 
           {services}
         </Text>
       </Touchable>
+      {isLoadingStarts && <View style={styles.startToCome} />}
       {when ? (
         <Button
           compact
@@ -65,4 +78,8 @@ export function ClinicRow({ clinic, now, position, isLastUsed, starts, onChoose 
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: space.sm }, facts: { gap: space.sm } });
+const useStyles = themedStyles((colors) => ({
+  card: { paddingTop: space.sm },
+  facts: { gap: space.sm },
+  startToCome: { height: MIN_TOUCH, borderRadius: corner.control, backgroundColor: colors.neutralTint },
+}));

@@ -8,7 +8,7 @@ import { toggleState } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { themedStyles } from '@/design/theme';
-import { corner, space } from '@/design/tokens';
+import { corner, MAX_CONTENT_WIDTH, space } from '@/design/tokens';
 import { useNow } from '@/hooks/use-now';
 import { dayText, patternedDate } from '@/i18n/time-text';
 
@@ -24,9 +24,11 @@ export function DayStrip({ days, date, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = indiaDate(useNow());
-  const width = DAY_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const screen = useWindowDimensions();
+  const width = DAY_WIDTH * Math.max(1, screen.fontScale);
   const strip = useRef<ScrollView>(null);
-  const offset = Math.max(0, days.findIndex((day) => day.date === date) - 2) * (width + space.sm);
+  const middle = space.lg + days.findIndex((day) => day.date === date) * (width + space.sm) + width / 2;
+  const offset = Math.max(0, middle - Math.min(screen.width, MAX_CONTENT_WIDTH) / 2);
 
   useEffect(() => {
     strip.current?.scrollTo({ x: offset });

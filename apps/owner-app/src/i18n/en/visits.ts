@@ -46,7 +46,7 @@ export const visits = {
     hold_expired: 'The slot was released, as it was not paid for within 10 minutes.',
     pet_deleted: 'Cancelled when this pet was deleted.',
   },
-  changeUntil: 'Free to cancel or reschedule until {{deadline}}.',
+  changeUntil: 'Free to cancel or reschedule until\n{{deadline}}',
   tooLate: 'This visit is less than 2 hours away, so only the clinic can change it.',
   call: 'Call clinic',
   cannotCall: 'This device cannot make calls. The number is {{phone}}.',
