@@ -48,6 +48,7 @@ test('Acceptance check 12: Invoice PDF', async ({ page, context, owner, demo }) 
   await demo.fault('GET', '/invoices/:id/pdf', 429);
   await button(page, 'Download PDF').click();
   await expect(shown(page, 'The PDF could not be downloaded')).toBeVisible();
+  await expect(shown(page, 'Too many requests')).toBeVisible();
   const downloading = page.waitForEvent('download');
   await button(page, 'Download PDF').click();
   const download = await downloading;

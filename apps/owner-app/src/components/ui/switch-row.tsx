@@ -18,7 +18,7 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled }: Prop
   const colors = useColors();
   const webLook = Platform.OS === 'web' && {
     activeThumbColor: colors.onButton,
-    style: { width: 48, height: 28 },
+    style: { width: 48, height: 28, opacity: disabled ? 0.5 : 1 },
   };
   return (
     <ListRow

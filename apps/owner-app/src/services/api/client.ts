@@ -14,8 +14,7 @@ const TIMEOUT_MS = 12_000;
 
 export const transport = axios.create({ baseURL: apiAddress(), timeout: TIMEOUT_MS });
 
-/** For what is loaded without axios, such as private pictures and downloads. */
-export function bearerHeaders(): Record<string, string> {
+function bearerHeaders(): Record<string, string> {
   const credentials = currentCredentials();
   return credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
 }

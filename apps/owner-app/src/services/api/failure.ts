@@ -1,5 +1,5 @@
 import { type Problem, problemSchema } from '@pet-clinic/contracts/common';
-import type { AxiosError } from 'axios';
+import type { AxiosError, AxiosResponse } from 'axios';
 
 import { translator } from '@/i18n';
 
@@ -21,12 +21,18 @@ export class RequestFailure extends Error {
   }
 }
 
+/** A download asks for bytes, so its refusal arrives as bytes too. */
+function bodyOf({ data, headers }: AxiosResponse<unknown>): unknown {
+  const isJson = String(headers['content-type']).startsWith('application/json');
+  return isJson && data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
 export function failureFrom({ response, code }: AxiosError): RequestFailure {
   if (!response) {
     const cause = code === 'ECONNABORTED' || code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
     return new RequestFailure(cause, translator.t(`common.failure.${cause}`));
   }
-  const problem = problemSchema.safeParse(response.data).data;
+  const problem = problemSchema.safeParse(bodyOf(response)).data;
   return problem
     ? new RequestFailure(problem.code, problem.message, response.status, problem)
     : new RequestFailure('unknown', translator.t('common.failure.unknown'), response.status);
