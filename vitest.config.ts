@@ -1,6 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
+import { findPostgresBin } from './scripts/postgres-bin';
+
 const api = ['backend/src/**/*.test.ts'];
+// These are long and test the HTTP layer, so one database is enough.
+const onOneDatabase = ['**/every-route.test.ts', '**/live-mode.test.ts'];
 
 export default defineConfig({
   test: {
@@ -14,6 +18,7 @@ export default defineConfig({
         test: {
           name: 'embedded',
           include: api,
+          exclude: findPostgresBin() ? onOneDatabase : [],
           isolate: false,
           globalSetup: 'backend/testing/with-embedded.ts',
         },

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 
 import { MAX_FILE_BYTES } from '@pet-clinic/contracts/media';
@@ -31,14 +31,13 @@ async function sidewaysPhoto(page: Page) {
   return Buffer.concat([jpeg.subarray(0, 2), exif, jpeg.subarray(2)]);
 }
 
+/** Goes through the disk, as Playwright takes seconds to hand a page a large buffer. */
 async function choose(page: Page, source: string, files: Record<string, Buffer>) {
+  const pathOf = (name: string) => test.info().outputPath(name);
+  for (const [name, bytes] of Object.entries(files)) await writeFile(pathOf(name), bytes);
   const chooser = page.waitForEvent('filechooser');
   await button(page, source).click();
-  await (
-    await chooser
-  ).setFiles(
-    Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: 'application/octet-stream' })),
-  );
+  await (await chooser).setFiles(Object.keys(files).map(pathOf));
 }
 
 const pixelsOf = (page: Page, selector: string) =>

@@ -5,7 +5,9 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 import { inRepository, isUpToDate } from './freshness';
 
-const SOURCES = ['src', 'assets', 'public', 'app.json'].map((path) => `apps/owner-app/${path}`);
+const SOURCES = ['src', 'assets', 'public/index.html', 'app.json', 'metro.config.js'].map(
+  (path) => `apps/owner-app/${path}`,
+);
 
 const WEB_BUILD = inRepository('apps/owner-app/dist');
 const COMPRESSIBLE = /\.(m?js|css|svg|ttf|wasm)$/;

@@ -18,7 +18,7 @@ run('Rules, and the API on the embedded database', 'npx vitest run --project con
 
 if (findPostgresBin()) {
   run('The API on PostgreSQL', 'npx vitest run --project postgres');
-  run('Races and crashes', 'npx vitest run --project proof --no-file-parallelism');
+  run('Races and crashes', 'npx vitest run --project proof --maxWorkers 2');
 } else {
   skipped.push('the PostgreSQL tests: install it (apt-get install postgresql) or set POSTGRES_BIN');
 }

@@ -14,7 +14,7 @@ export const invoices = {
   },
   payNow: 'Pay now',
   download: 'Download PDF',
-  downloadFailed: 'The PDF could not be downloaded. Try again in a moment.',
+  downloadFailed: 'The PDF could not be downloaded',
   atCounter: {
     title: 'Pay at the clinic',
     message: 'Online payment is not available. Give invoice number {{number}} at the desk of {{clinic}}.',

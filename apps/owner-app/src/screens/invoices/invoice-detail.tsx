@@ -12,6 +12,7 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { PriceBreakdown } from '@/components/ui/price-breakdown';
 import { Text } from '@/components/ui/text';
+import { failureText } from '@/services/api/failure';
 import { refreshQueries } from '@/services/api/query-client';
 import { useLacksOnlinePayment } from '@/services/config';
 import { INVOICES_KEY, useShareInvoicePdf } from '@/services/invoices';
@@ -32,7 +33,13 @@ export function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
       onRefresh={() => refreshQueries(INVOICES_KEY)}
       footer={
         <>
-          {download.isError && <Notice tint="danger" message={t('invoices.downloadFailed')} />}
+          {download.isError && (
+            <Notice
+              tint="danger"
+              title={t('invoices.downloadFailed')}
+              message={failureText(download.error)}
+            />
+          )}
           {canPay && <PayButton payment={payment} amountPaise={totalPaise} label={t('invoices.payNow')} />}
           <Button
             variant={canPay ? 'outline' : 'primary'}
