@@ -4,7 +4,6 @@ import type {
   ClinicStart,
   DayRoom,
   DaysQuery,
-  Slot,
   SlotsQuery,
 } from '@pet-clinic/contracts/availability';
 import { epochMs } from '@pet-clinic/contracts/india-time';
@@ -12,11 +11,12 @@ import { sql } from 'kysely';
 
 import type { Snapshot } from '../common/backend';
 
-export async function slotsOfDay({ db, now }: Snapshot, query: SlotsQuery): Promise<Slot[]> {
+/** The whole reply, as JSON text. */
+export async function slotsOfDay({ db, now }: Snapshot, query: SlotsQuery): Promise<string> {
   const { clinicId, category, date, serviceItemId, movingId } = query;
-  const day = sql<{ slots: Slot[] }>`
+  const day = sql<{ slots: string }>`
     select day_slots(${clinicId}, ${category}, ${date}, ${serviceItemId}, ${movingId}, ${now}) as slots`;
-  return (await day.execute(db)).rows[0]?.slots ?? [];
+  return `{"items":${(await day.execute(db)).rows[0]?.slots}}`;
 }
 
 export async function daysWithRoom({ db, now }: Snapshot, query: DaysQuery): Promise<DayRoom[]> {

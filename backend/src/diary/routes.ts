@@ -16,6 +16,7 @@ import {
   slotPushSchema,
 } from '@pet-clinic/contracts/clinic-system';
 import { idParamsSchema, noContentSchema, wholeListOf } from '@pet-clinic/contracts/common';
+import type { FastifyReply } from 'fastify';
 
 import { requireClinic } from '../clinic-system';
 import { alternativesTo, daysWithRoom, earliestStarts, slotsOfDay } from './availability';
@@ -24,6 +25,9 @@ import { pushSlots } from './push-slots';
 import { snapshotOf } from '../common/backend';
 import type { Routes } from '../common/subject';
 import { transact } from '../common/unit-of-work';
+
+const sendJsonText = (reply: FastifyReply, text: string): FastifyReply =>
+  reply.type('application/json; charset=utf-8').send(text);
 
 export const publicRoutes: Routes = (api, backend) => {
   api.get(
@@ -35,7 +39,7 @@ export const publicRoutes: Routes = (api, backend) => {
         response: { 200: wholeListOf(slotSchema) },
       },
     },
-    async ({ query }) => ({ items: await slotsOfDay(snapshotOf(backend), query) }),
+    async ({ query }, reply) => sendJsonText(reply, await slotsOfDay(snapshotOf(backend), query)),
   );
 
   api.get(
