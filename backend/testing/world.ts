@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { SERVICE_CATEGORIES } from '@pet-clinic/contracts/clinics';
 import { indiaInstant } from '@pet-clinic/contracts/india-time';
@@ -54,6 +54,9 @@ export type Client = ReturnType<typeof clientFor>;
 
 type SlotRow = readonly [clock: string, capacity: number, minutes?: number, category?: string];
 
+// Numbered in order, because two of a thousand random phone numbers are sometimes the same.
+let phonesUsed = 0;
+
 /** Sets a scene on a demo server, through its API alone. */
 export class World {
   readonly api: Client;
@@ -64,7 +67,7 @@ export class World {
   }
 
   async owner() {
-    const phone = `+9198${String(randomInt(1e8)).padStart(8, '0')}`;
+    const phone = `+91${9_810_000_000 + phonesUsed++}`;
     const { demoCode } = ok(await this.api.post('/auth/otp', { phone }));
     const { token, user } = ok(await this.api.post('/auth/verify', { phone, code: demoCode }));
     return { ...clientFor(`${this.url}/api/v1`, token), user, phone };

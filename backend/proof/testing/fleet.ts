@@ -38,7 +38,7 @@ export async function startFleet(size: number, databaseUrl = '') {
     databaseUrl,
     /** Consecutive turns go to different processes. */
     client: (turn: number, token?: string) => clientFor(`${server(turn).url}/api/v1`, token),
-    world: () => new World(server(0).url),
+    world: (turn = 0) => new World(server(turn).url),
     setNow: (now: string) => Promise.all(servers.map(({ url }) => new World(url).setNow(now))),
     kill: (turn: number) => server(turn).kill(),
     async revive(turn: number) {
