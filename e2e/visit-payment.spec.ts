@@ -81,3 +81,28 @@ test('paying for a hold that ran out and was taken charges nothing and offers ot
     .click();
   await expect(page.getByLabel('Notes for the clinic')).toHaveValue('Hates baths');
 });
+
+test('a price that changes under the review is shown before anything is charged', async ({
+  page,
+  api,
+  owner,
+  demo,
+}) => {
+  await owner.addPet();
+  const opening = await findOpening(api);
+  const service = { ...opening.service, id: 'repriced', pricePaise: 700_000 };
+  const network = await demo.clinicSystem();
+  await network.put('/clinic-system/services/repriced', service);
+  await page.goto(reviewPath({ ...opening, service }));
+  await page.getByRole('radio', { name: 'Pay online' }).click();
+  await expect(button(page, 'Pay ₹7,000')).toBeEnabled();
+  await network.put('/clinic-system/services/repriced', { ...service, pricePaise: 800_000 });
+  await button(page, 'Pay ₹7,000').click();
+
+  await expect(shown(page, 'Your total has changed to ₹8,000')).toBeVisible();
+  await checkScreen(page, 'payment-repriced');
+  expect(await paymentStatuses(owner)).toEqual([]);
+  await button(page, 'Pay ₹8,000').click();
+  await expect(page.getByRole('heading', { name: 'Booking confirmed' })).toBeVisible();
+  expect((await owner.api.get('/payments')).items).toMatchObject([{ amountPaise: 800_000 }]);
+});

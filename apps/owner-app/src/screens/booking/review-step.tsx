@@ -40,9 +40,9 @@ export function ReviewStep({ service, pet, clinic, start }: Props): ReactElement
   const now = useNow();
   const draft = useBookingDraft();
   const quote = useQuery(visitQuoteQuery(service.id));
-  const booking = usePlaceBooking();
 
   const amountPaise = quote.data?.amountPaise;
+  const booking = usePlaceBooking(amountPaise);
   const canPayOnline = useServerConfig().data?.onlinePayment === true && amountPaise !== 0;
   const payMode = canPayOnline ? draft.payMode : 'clinic';
   const who = { serviceItemId: service.id, petId: pet.id };
