@@ -15,8 +15,6 @@ const PAGE_POLICY = {
   imgSrc: ["'self'", 'data:', 'blob:'],
   connectSrc: ["'self'", 'data:', 'blob:'],
   workerSrc: ["'self'", 'blob:'],
-  // pdf.js decodes scanned pages with WebAssembly.
-  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
   // The demo is served over plain HTTP, also to phones on the same network.
   upgradeInsecureRequests: null,
 };

@@ -1,9 +1,10 @@
 import type { FileType } from '@pet-clinic/contracts/media';
 
 import { browserFile } from './browser-file';
-import { type ChosenFile, type FileSource, JPEG_QUALITY, type LocalFile } from './local-file';
+import { type ChosenFile, JPEG_QUALITY, type LocalFile } from './local-file';
 
-async function redraw(file: File, contentType: FileType, maxEdge: number): Promise<LocalFile> {
+/** In a browser, Expo's manipulator resamples pixel by pixel in JavaScript, which freezes the page. */
+async function redraw(file: Blob, contentType: FileType, maxEdge: number): Promise<LocalFile> {
   const picture = await createImageBitmap(file);
   const scale = Math.min(1, maxEdge / Math.max(picture.width, picture.height));
   const scaled = (length: number): number => Math.max(1, Math.round(length * scale));
@@ -16,31 +17,15 @@ async function redraw(file: File, contentType: FileType, maxEdge: number): Promi
   return browserFile(await canvas.convertToBlob({ type: contentType, quality: JPEG_QUALITY }), contentType);
 }
 
-function chosenFile(file: File): ChosenFile {
+export async function chosenFile(uri: string, name: string): Promise<ChosenFile> {
+  const file = await (await fetch(uri)).blob();
+  URL.revokeObjectURL(uri);
   return {
-    name: file.name,
+    name,
     sizeBytes: file.size,
     firstBytes: async (count) => new Uint8Array(await file.slice(0, count).arrayBuffer()),
     // Its bytes are copied, since the original may be moved before it is sent.
     asPdf: async () => browserFile(await file.arrayBuffer(), 'application/pdf'),
     asPicture: (contentType, maxEdge) => redraw(file, contentType, maxEdge),
   };
-}
-
-/** Expo's web pickers load pictures from `blob:` addresses, which the content security policy refuses. */
-export function chooseFiles(source: FileSource, limit: number): Promise<ChosenFile[] | 'denied'> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.hidden = true;
-  input.accept = source === 'files' ? 'application/pdf,image/*' : 'image/*';
-  input.multiple = limit > 1;
-  if (source === 'camera') input.setAttribute('capture', 'environment');
-  document.body.append(input);
-  return new Promise((resolve) => {
-    input.onchange = input.oncancel = () => {
-      resolve([...(input.files ?? [])].map(chosenFile));
-      input.remove();
-    };
-    input.click();
-  });
 }
