@@ -192,6 +192,7 @@ test('an upload queued offline survives a reload and arrives once, though its an
   await expect(button(page, 'Discard Ear drops')).toBeVisible();
   await page.reload();
   await expect(shown(page, 'Bruno · Will upload when you are back online')).toBeVisible();
+  await expect(shown(page, 'No records yet')).toBeHidden();
   await checkScreen(page, 'records-queued');
 
   isOffline = false;

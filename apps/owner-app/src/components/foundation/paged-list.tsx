@@ -14,7 +14,7 @@ import { itemsOf, type Pages } from '@/services/api/paged-query';
 interface Props<Item> {
   query: UseInfiniteQueryResult<Pages<Item>>;
   renderItem: (item: Item) => ReactElement;
-  empty: PlaceholderProps;
+  empty: PlaceholderProps | undefined;
   /** Scrolls away with the list. */
   header?: ReactElement;
   columns?: number;
@@ -50,7 +50,7 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header && <View style={[styles.cell, styles.header]}>{header}</View>}
       ListEmptyComponent={
         <View style={styles.cell}>
-          {query.data ? <Placeholder {...empty} /> : <QueryFallback query={query} />}
+          {query.data ? empty && <Placeholder {...empty} /> : <QueryFallback query={query} />}
         </View>
       }
       ListFooterComponent={

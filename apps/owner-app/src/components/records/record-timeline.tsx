@@ -7,6 +7,7 @@ import { QueuedUploadCard } from './queued-upload-card';
 import { RecordCard } from './record-card';
 import { RECORD_ICONS } from './record-facts';
 import { PagedList } from '@/components/foundation/paged-list';
+import type { PlaceholderProps } from '@/components/foundation/placeholder';
 import { useOnline } from '@/hooks/use-online';
 import { recordListQuery } from '@/services/records';
 import { useQueuedUploads } from '@/services/upload-queue';
@@ -26,6 +27,11 @@ export function RecordTimeline({ petId, type, header }: Props): ReactElement {
   const asksServer = isOnline && whole.hasNextPage;
   const query = useInfiniteQuery(recordListQuery(petId, asksServer ? type : undefined));
   const emptyAs = type === undefined ? 'all' : type === 'vaccination' ? 'vaccination' : 'filtered';
+  const empty: PlaceholderProps = {
+    icon: type ? RECORD_ICONS[type] : 'records',
+    title: t(`records.empty.${emptyAs}.title`),
+    message: t(`records.empty.${emptyAs}.message`),
+  };
 
   return (
     <PagedList
@@ -44,11 +50,7 @@ export function RecordTimeline({ petId, type, header }: Props): ReactElement {
           header
         )
       }
-      empty={{
-        icon: type ? RECORD_ICONS[type] : 'records',
-        title: t(`records.empty.${emptyAs}.title`),
-        message: t(`records.empty.${emptyAs}.message`),
-      }}
+      empty={uploads.some((upload) => upload.petId === petId) ? undefined : empty}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Text } from './text';
@@ -22,8 +22,18 @@ export function SegmentedTabs<Value extends string>({
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   const isLargeText = useLargeText();
+  const rail = useRef<ScrollView>(null);
+  const isLate = options.findIndex((option) => option.value === value) >= options.length / 2;
+
+  // On a narrow phone the tabs overflow, and the chosen one must be in view.
+  useEffect(() => {
+    if (isLate) rail.current?.scrollToEnd();
+    else rail.current?.scrollTo({ x: 0 });
+  }, [isLate]);
+
   return (
     <ScrollView
+      ref={rail}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.rail}
