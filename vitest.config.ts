@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-import { findPostgresBin } from './scripts/postgres-bin';
+import { findPostgresBin } from './scripts/postgres-bin.ts';
 
 const api = ['backend/src/**/*.test.ts'];
 // These are long and test the HTTP layer, so one database is enough.
