@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
 import { themedStyles } from '@/design/theme';
-import { space } from '@/design/tokens';
+import { MIN_TOUCH, space } from '@/design/tokens';
 import { useLargeText } from '@/hooks/use-large-text';
 
 interface Props<Value extends string> {
@@ -23,13 +23,13 @@ export function SegmentedTabs<Value extends string>({
   const styles = useStyles();
   const isLargeText = useLargeText();
   const rail = useRef<ScrollView>(null);
-  const isLate = options.findIndex((option) => option.value === value) >= options.length / 2;
+  const [lefts, setLefts] = useState<Record<string, number>>({});
+  const chosenLeft = lefts[value] ?? 0;
 
-  // On a narrow phone the tabs overflow, and the chosen one must be in view.
+  // On a narrow phone the tabs overflow, so the chosen one comes into view, with room to tap the one before.
   useEffect(() => {
-    if (isLate) rail.current?.scrollToEnd();
-    else rail.current?.scrollTo({ x: 0 });
-  }, [isLate]);
+    rail.current?.scrollTo({ x: Math.max(0, chosenLeft - MIN_TOUCH) });
+  }, [chosenLeft]);
 
   return (
     <ScrollView
@@ -46,6 +46,9 @@ export function SegmentedTabs<Value extends string>({
             role="tab"
             label={option.label}
             aria-selected={option.value === value}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLefts((known) => ({ ...known, [option.value]: layout.x }))
+            }
             onPress={() => onChange(option.value)}
             style={[styles.tab, isLargeText && styles.roomyTab, option.value === value && styles.chosen]}
           >
