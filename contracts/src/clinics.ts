@@ -90,10 +90,7 @@ export const serviceItemSchema = z.object({
 });
 export type ServiceItem = z.output<typeof serviceItemSchema>;
 
-const OTHER_DISCOUNT_NAMES = new Map<string, DiscountCategory>([
-  ['check-up', 'checkup'],
-  ['consultation', 'checkup'],
-]);
+const OTHER_DISCOUNT_NAMES = new Map<string, DiscountCategory>([['consultation', 'checkup']]);
 
 const discountCategorySchema = clearable(
   choice('The discount category', [...DISCOUNT_CATEGORIES, 'none'], OTHER_DISCOUNT_NAMES),

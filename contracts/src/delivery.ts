@@ -23,7 +23,11 @@ export function deliveryPromise(placedAt: Moment): Date {
   return new Date(epochMs(placedAt) + 2 * HOUR_MS);
 }
 
-export const pincodeSchema = digitGroup(6, 'Enter a 6-digit pincode, such as 560001.');
+// A spreadsheet exports a pincode as a number.
+export const pincodeSchema = z.preprocess(
+  (typed: string | number) => (typeof typed === 'number' ? String(typed) : typed),
+  digitGroup(6, 'Enter a 6-digit pincode, such as 560001.'),
+);
 
 export const newAddressSchema = z.object({
   label: requiredLine('Label', 30),

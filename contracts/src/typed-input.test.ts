@@ -13,6 +13,8 @@ it('tidies what people type without changing its meaning', () => {
   expect(paragraph('Notes', 20).parse(' Shy\r\nBites ')).toBe('Shy\nBites');
   expect(code.parse(' ०१२-３４５ ')).toBe('012345');
   expect(species.parse(' DOG ')).toBe('dog');
+  const type = choice('Type', ['xray', 'blood_report']);
+  expect(['X-ray', 'Blood report'].map((typed) => type.parse(typed))).toEqual(['xray', 'blood_report']);
   expect([' ', null, 'Bo'].map((typed) => clearable(name).parse(typed))).toEqual([null, null, 'Bo']);
 });
 

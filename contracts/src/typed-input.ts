@@ -41,16 +41,22 @@ export function digitGroup(length: number, message: string): z.ZodString {
     .regex(new RegExp(`^\\d{${length}}$`), message);
 }
 
-/** One of a list of lower-case words, in any letter case or by one of `otherNames`. */
+const joined = (words: string): string => words.toLowerCase().replace(/[\s_\p{Pd}]/gu, '');
+
+/** One of a list of lower-case names, in any letter case or spacing, or by one of `otherNames`. */
 export function choice<const Option extends string>(
   label: string,
   options: readonly Option[],
   otherNames?: ReadonlyMap<string, Option>,
 ): z.ZodType<Option, string> {
   const message = `${label} must be one of: ${options.join(', ')}.`;
+  const byName = new Map([
+    ...options.map((option) => [joined(option), option] as const),
+    ...(otherNames ?? []),
+  ]);
   const read = (typed: string): string => {
-    const word = typeof typed === 'string' ? typed.trim().toLowerCase() : typed;
-    return otherNames?.get(word) ?? word;
+    const word = typeof typed === 'string' ? joined(typed) : typed;
+    return byName.get(word) ?? word;
   };
   return z.preprocess(read, z.enum(options, { error: message }));
 }

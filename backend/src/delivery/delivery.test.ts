@@ -41,7 +41,7 @@ test("a network key replaces a city's pincodes, under any of its names, and a ba
     ok(await world.api.get(`/delivery?pincode=${encodeURIComponent(pincode)}`));
   ok(await world.push('/pincodes/Pune', { pincodes: ['411001'] }));
   ok(await world.push('/pincodes/Bengaluru', { pincodes: ['560001', '560002'] }));
-  expect(ok(await world.push('/pincodes/BANGALORE', { pincodes: ['560 002', '560002', '560003'] }))).toEqual({
+  expect(ok(await world.push('/pincodes/BANGALORE', { pincodes: ['560 002', '560002', 560003] }))).toEqual({
     city: 'Bengaluru',
     pincodes: ['560002', '560003'],
   });
