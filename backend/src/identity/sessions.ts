@@ -1,6 +1,7 @@
 import { DAY_MS, epochMs, MINUTE_MS } from '@pet-clinic/contracts/india-time';
 import type { FastifyRequest } from 'fastify';
 
+import { findSession } from './find-session';
 import type { Backend, Snapshot } from '../common/backend';
 import { bearerDigest } from '../common/bearer';
 import { forgetOldRows } from '../common/database/forget-old-rows';
@@ -27,11 +28,7 @@ export async function closeSession({ db }: Backend, request: FastifyRequest): Pr
 export async function authenticateOwner({ db, clock }: Backend, request: FastifyRequest): Promise<void> {
   const tokenHash = bearerDigest(request);
   const now = clock.now();
-  const session = await db
-    .selectFrom('sessions')
-    .select(['userId', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const session = await findSession(db, tokenHash);
   const idleMs = now.getTime() - epochMs(session?.lastUsedAt ?? 0);
   if (!session || idleMs > IDLE_LIFETIME_MS)
     throw new Refusal(401, 'unauthorized', 'Sign in again to continue.');
