@@ -80,9 +80,10 @@ returns table (sku text, available int) language sql stable as $$
   from units_of(lines) line, lateral (
     select case
       when hold_until > at then sellable_units(line.sku, hold_until + hold_length() - interval '1 microsecond')
-      when exists (
-        select from variants join products on products.id = variants.product_id
-        where variants.sku = line.sku and not (variants.retired or products.retired))
+      -- Not `exists`, for which the planner may read the whole catalogue.
+      when (
+        select not (variants.retired or products.retired)
+        from variants join products on products.id = variants.product_id where variants.sku = line.sku)
         then sellable_units(line.sku, at)
       else 0 end as available) stock
   where stock.available < line.qty
