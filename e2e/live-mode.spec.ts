@@ -55,7 +55,7 @@ test('with only a code sender, visits are paid at the clinic and nothing else is
   await expectLive('Send code');
   await page.getByLabel('Mobile number').fill('98450 12345');
   await button(page, 'Send code').click();
-  await expectLive('6-digit code');
+  await expectLive('Enter your code');
   await page.getByLabel('6-digit code').fill(await lastCode());
   await page.getByLabel('Your name').fill('Asha Rao');
   await button(page, 'Pune').click();
