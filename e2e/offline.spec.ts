@@ -70,7 +70,10 @@ test('a dead link leads to Home, where a part that fails leaves the rest in view
   await checkScreen(page, 'not-found');
 
   await demo.fault('GET', '/appointments', 429, 100);
+  // The offline copy asks for visits too, before invoices. Left to run later, it would mend Home ahead of Retry.
+  const offlineCopy = page.waitForResponse('**/api/v1/invoices*');
   await button(page, 'Go to Home').click();
+  await offlineCopy;
   await expect(page.getByRole('alert')).toContainText('Too many requests');
   await expect(button(page, 'Book Vet')).toBeInViewport({ ratio: 1 });
   await checkScreen(page, 'home-failed');
