@@ -30,6 +30,7 @@ test('Acceptance check 5: Member discount', async ({ page, api, owner }) => {
   await checkScreen(page, 'membership-joined');
   await button(page, 'Back').click();
   await expect(shown(page, /^Member until/)).toBeVisible();
+  await expect(page).toHaveURL('/account');
 
   await page.goto(reviewPath({ ...opening, service }));
   await expect(shown(page, 'Member discount').locator('..')).toContainText('−₹100');

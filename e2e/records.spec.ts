@@ -158,7 +158,7 @@ test('a record is uploaded, viewed, shared, edited and deleted', async ({ page, 
   await expect(button(page, 'Remove photo')).toBeVisible();
   await checkScreen(page, 'pet-photo');
   await button(page, 'Save pet').click();
-  await expect(page.getByRole('tab', { name: 'Records' })).toBeVisible();
+  await expect(page).not.toHaveURL(/edit/);
   await page.reload();
   await expect.poll(() => pixelsOf(page, 'img')).toEqual([427, 640]);
 });
@@ -190,6 +190,7 @@ test('an upload queued offline survives a reload and arrives once, though its an
   await page.getByLabel('Title').fill('Ear drops');
   await button(page, 'Save record').click();
   await expect(button(page, 'Discard Ear drops')).toBeVisible();
+  await expect(page).toHaveURL('/records');
   await page.reload();
   await expect(shown(page, 'Bruno · Will upload when you are back online')).toBeVisible();
   await expect(shown(page, 'No records yet')).toBeHidden();

@@ -45,6 +45,7 @@ test('a repeating reminder is added, due on Home, done, edited and deleted', asy
   await field(page, 'Due date').fill('2027-03-03');
   await button(page, 'Save reminder').click();
   await expect(button(page, 'Nail trim, Grooming · 3 Mar 2027 · Every 30 days')).toBeVisible();
+  await expect(page).toHaveURL(/\/pets\//);
 
   await page.goto('/');
   await expect(shown(page, 'Due in 2 days')).toBeVisible();
