@@ -26,6 +26,7 @@ test('the pet form checks its input, keeps it through a failure, and asks before
   await button(page, 'Female').click();
   await page.getByRole('switch', { name: 'Neutered or spayed' }).click();
   await button(page, 'Back').click();
+  await expect(shown(page, 'Discard your changes?')).toBeVisible();
   await checkScreen(page, 'discard-dialog');
   await button(page, 'Keep editing').click();
 

@@ -23,6 +23,8 @@ const settle = (page: Page) =>
 
 export async function expectAccessible(page: Page) {
   await settle(page);
+  // react-native-web gives a modal its role only after it has faded in.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   // Legacy mode needs no second page, and differs only for frames, of which the app has none.
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await axe.analyze();
