@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { unusedPhone } from './support/owners';
 import { button, checkScreen, shown } from './support/screen-checks';
+import { unusedPhone } from '../backend/testing/world';
 
 async function askForCode(page: Page, phone: string) {
   await page.getByLabel('Mobile number').fill(phone);

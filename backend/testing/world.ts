@@ -57,6 +57,9 @@ type SlotRow = readonly [clock: string, capacity: number, minutes?: number, cate
 // Numbered in order, because two of a thousand random phone numbers are sometimes the same.
 let phonesUsed = 0;
 
+/** A mobile number that this process has not signed in with. */
+export const unusedPhone = () => String(9_845_010_000 + phonesUsed++);
+
 /** Sets a scene on a demo server, through its API alone. */
 export class World {
   readonly api: Client;
@@ -67,7 +70,7 @@ export class World {
   }
 
   async owner() {
-    const phone = `+91${9_810_000_000 + phonesUsed++}`;
+    const phone = `+91${unusedPhone()}`;
     const { demoCode } = ok(await this.api.post('/auth/otp', { phone }));
     const { token, user } = ok(await this.api.post('/auth/verify', { phone, code: demoCode }));
     return { ...clientFor(`${this.url}/api/v1`, token), user, phone };

@@ -3,17 +3,13 @@ import type { NewPet, Pet } from '@pet-clinic/contracts/pets';
 import type { BrowserContext } from '@playwright/test';
 
 import type { ApiCaller } from './api-client';
+import { unusedPhone } from '../../backend/testing/world';
 
 export interface TestOwner extends Owner {
   token: string;
   api: ApiCaller;
   addPet: (pet?: Partial<NewPet>) => Promise<Pet>;
 }
-
-let phonesUsed = 0;
-
-/** A mobile number that has no account on this worker's server. */
-export const unusedPhone = () => `98450${String(10_000 + phonesUsed++)}`;
 
 /** Signs in through the API, and gives a new account its name and city. */
 export async function signUpOwner(
