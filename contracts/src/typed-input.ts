@@ -50,10 +50,8 @@ export function choice<const Option extends string>(
   otherNames?: ReadonlyMap<string, Option>,
 ): z.ZodType<Option, string> {
   const message = `${label} must be one of: ${options.join(', ')}.`;
-  const byName = new Map([
-    ...options.map((option) => [joined(option), option] as const),
-    ...(otherNames ?? []),
-  ]);
+  const names = [...options.map((option) => [option, option] as const), ...(otherNames ?? [])];
+  const byName = new Map(names.map(([name, option]) => [joined(name), option]));
   const read = (typed: string): string => {
     const word = typeof typed === 'string' ? joined(typed) : typed;
     return byName.get(word) ?? word;
