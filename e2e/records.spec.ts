@@ -158,6 +158,7 @@ test('a record is uploaded, viewed, shared, edited and deleted', async ({ page, 
   await expect(button(page, 'Remove photo')).toBeVisible();
   await checkScreen(page, 'pet-photo');
   await button(page, 'Save pet').click();
+  await expect(page.getByRole('tab', { name: 'Records' })).toBeVisible();
   await expect(page).not.toHaveURL(/edit/);
   await page.reload();
   await expect.poll(() => pixelsOf(page, 'img')).toEqual([427, 640]);
