@@ -1,3 +1,4 @@
+import { slotSchema } from '@pet-clinic/contracts/availability';
 import { expect, it } from 'vitest';
 
 import { DAY, diaryScene } from '../../testing/diary-scene';
@@ -20,6 +21,12 @@ it('offers a start only where the whole service fits, and frees a hold the insta
   expect(await available()).toEqual([true, true, false, false, false, false]);
   await server.world.setNow('2027-03-01T08:10:00+05:30');
   expect(await available()).toEqual(untouched);
+});
+
+it('sends slots in their documented shape, though no schema reads that reply', async () => {
+  const { where } = await diaryScene(server.world, seatAt('10:00'));
+  const reply = await read(`/slots?${where}&category=grooming&date=${DAY}`);
+  expect(reply).toEqual({ items: [slotSchema.parse(reply.items[0])] });
 });
 
 it("counts future starts on India's today and the 30 days after, and tells full from closed", async () => {

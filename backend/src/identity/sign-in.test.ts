@@ -109,6 +109,16 @@ describe('tokens', () => {
     expect(outcome(await owner.get('/me'))).toBe('401 unauthorized');
   });
 
+  it('each reach their own account when they arrive together, and an unknown one reaches none', async () => {
+    const owners = await Promise.all(Array.from({ length: 8 }, () => server.world.owner()));
+    const callers = [...owners, ...owners].flatMap((owner) => [
+      { client: as('unknown'), expected: 'unauthorized' },
+      { client: owner, expected: owner.user.id },
+    ]);
+    const replies = await Promise.all(callers.map(({ client }) => client.get('/me')));
+    expect(replies.map(({ body }) => body.id ?? body.code)).toEqual(callers.map(({ expected }) => expected));
+  });
+
   it('end one by one at sign-out, and all together when the account is deleted', async () => {
     const owner = await server.world.owner();
     await server.world.pet(owner);

@@ -44,7 +44,7 @@ describe('uploading', () => {
     [
       ['a JPEG', JPEG, 'image/jpeg', 'inline'],
       ['a PNG', pngWithProfile, 'image/png', 'inline'],
-      ['a PDF of exactly 10 MB', pdfOfSize(MAX_FILE_BYTES), 'application/pdf', 'attachment'],
+      ['a PDF of exactly 10 MB', pdfOfSize(10_485_760), 'application/pdf', 'attachment'],
     ].map(([name, bytes, type, disposition]) => ({ name, bytes: bytes as Buffer, type, disposition })),
   )('$name is typed by its bytes, and only its owner reads it back', async ({ bytes, type, disposition }) => {
     const { world } = server;
@@ -69,7 +69,7 @@ describe('uploading', () => {
     for (const client of [await server.world.owner(), await server.world.key()]) {
       for (const [bytes, status, code] of [
         [Buffer.alloc(0), 422, 'empty_file'],
-        [pdfOfSize(MAX_FILE_BYTES + 1), 413, 'file_too_large'],
+        [pdfOfSize(10_485_761), 413, 'file_too_large'],
         [pdfOfSize(3 * MAX_FILE_BYTES), 413, 'file_too_large'],
         [Buffer.from('<svg onload="alert(1)"/>'), 415, 'unsupported_file'],
         [Buffer.from('GIF89a'), 415, 'unsupported_file'],
